@@ -1,0 +1,10 @@
+/** Runs tasks one at a time, in the order of submission. Not reentrant. */
+export class Mutex {
+  private lastTask: Promise<unknown> = Promise.resolve();
+
+  run<Result>(task: () => Promise<Result>): Promise<Result> {
+    const result = this.lastTask.then(task);
+    this.lastTask = result.catch(() => undefined);
+    return result;
+  }
+}
