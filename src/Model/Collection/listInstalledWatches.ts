@@ -1,0 +1,34 @@
+import type { FileEntry, FileStorage } from "../../Services/FileStorage";
+import { listFiles } from "../../Services/storageQueries";
+import { WATCH_PART_NAMES, WATCH_PARTS, type WatchPart } from "../Format/hostLayout";
+
+/** The files that share one stem, such as "u1". */
+export interface ListedWatch {
+  stem: string;
+  parts: Partial<Record<WatchPart, FileEntry>>;
+}
+
+/** Every stem in the per-face directories, including leftover previews and scripts that have no definition. */
+export async function listInstalledWatches(host: FileStorage): Promise<ListedWatch[]> {
+  const directories = [...new Set(WATCH_PART_NAMES.map((part) => WATCH_PARTS[part].directory))];
+  const listings = await Promise.all(directories.map((directory) => listFiles(host, directory)));
+  const watchesByStem = new Map<string, ListedWatch>();
+  for (const part of WATCH_PART_NAMES) {
+    const { directory, extension } = WATCH_PARTS[part];
+    for (const entry of listings[directories.indexOf(directory)] ?? []) {
+      if (!entry.name.endsWith(extension) || entry.name.startsWith("._")) continue;
+      const stem = entry.name.slice(0, -extension.length);
+      const watch = watchesByStem.get(stem) ?? { stem, parts: {} };
+      watch.parts[part] = entry;
+      watchesByStem.set(stem, watch);
+    }
+  }
+  // A host directory without per-face directories is an empty collection. A missing host directory is an error.
+  if (watchesByStem.size === 0) await host.list("");
+  return [...watchesByStem.values()];
+}
+
+/** The file that identifies the face, if any. */
+export function getDefinitionEntry({ parts }: ListedWatch): FileEntry | undefined {
+  return parts.definition ?? parts.protectedDefinition;
+}
