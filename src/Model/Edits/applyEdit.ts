@@ -1,0 +1,25 @@
+import { detectWidgets } from "../Collection/detectWidgets";
+import { findSimilarWidget } from "../Collection/similarWidgets";
+import type { WatchSource } from "../Format/layers";
+import { addStopwatch } from "./addStopwatch";
+import { createSkip, type EditOutcome } from "./Edit";
+
+/** An edit with its options. The journal stores it as JSON, to apply it again after the host app overwrote it. */
+export type EditRequest = { name: "addWidget"; widget: "stopwatch" };
+
+/** The name of the edit in History. */
+export function getEditLabel(request: EditRequest): string {
+  switch (request.widget) {
+    case "stopwatch":
+      return "Add stopwatch hands";
+  }
+}
+
+export function isAllowedOnProtected(request: EditRequest): boolean {
+  return request.name !== "addWidget";
+}
+
+export function applyEdit(watch: WatchSource, request: EditRequest): EditOutcome {
+  const similarWidgetCause = findSimilarWidget(detectWidgets(watch), request.widget);
+  return similarWidgetCause ? createSkip("hasSimilar", similarWidgetCause) : addStopwatch(watch);
+}
