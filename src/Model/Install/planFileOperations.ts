@@ -1,0 +1,50 @@
+import { SkipError } from "../errors";
+import { readArchive } from "../Format/archive";
+import { MAX_ARCHIVE_BYTES } from "../Format/ZipReader";
+import type { ItemLabel, Planner } from "../Operations/OperationPlan";
+import { planItems } from "../Operations/planOperation";
+import { getFallbackTitle, type ExternalWatchDetails, type ExternalWatchFile } from "./ExternalWatchFile";
+import { planInstall } from "./planInstall";
+import type { FolderFile } from "./watchFolders";
+
+/** A file with its details, if the grid has read them. */
+export type DescribedFile<File extends ExternalWatchFile = ExternalWatchFile> = File & {
+  details?: ExternalWatchDetails;
+};
+
+function selectFiles<File extends DescribedFile>(files: File[], ids: string[]): (File & ItemLabel)[] {
+  const filesById = new Map(files.map((file) => [file.id, file]));
+  return ids
+    .flatMap((id) => filesById.get(id) ?? [])
+    .map((file) => ({
+      ...file,
+      title: file.details?.title ?? getFallbackTitle(file),
+      thumbnailPath: file.details?.thumbnailPath ?? undefined,
+    }));
+}
+
+/** Installs those of `files` that the operation's ids name, in the order of the ids. */
+export function createFileInstallPlanner(files: DescribedFile[]): Planner {
+  return (workspace, ids, control) => {
+    const sources = selectFiles(files, ids).map((file) => ({
+      ...file,
+      readFiles: async () => readArchive(await file.readContent()),
+    }));
+    return planInstall(workspace, sources, control);
+  };
+}
+
+export function createFileDeletePlanner(files: DescribedFile<FolderFile>[]): Planner {
+  return async (workspace, ids, control) => ({
+    action: "deleteFiles",
+    label: "Delete .watch files",
+    isSequential: true,
+    ...(await planItems(selectFiles(files, ids), 1, control, async (file) => {
+      if (file.sizeBytes > MAX_ARCHIVE_BYTES) {
+        throw new SkipError("notApplicable", "Too large to keep for undo. Delete it in your file manager.");
+      }
+      const expectedHash = await workspace.computeSha1(await file.readContent());
+      return { prepareChanges: async () => [{ area: file.area, path: file.path, expectedHash, content: null }] };
+    })),
+  });
+}

@@ -1,0 +1,51 @@
+/** The directories of .watch files that the user browses: SD Watches and Downloaded. */
+import type { FileEntry, FileStorage } from "../../Services/FileStorage";
+import { joinPath } from "../../Services/paths";
+import { getFingerprint, listFiles } from "../../Services/storageQueries";
+import { isArchiveName } from "../Format/archive";
+import { assertArchiveSize } from "../Format/ZipReader";
+import { getStorage, type StorageArea, type Workspace } from "../Workspace";
+import type { ExternalWatchFile } from "./ExternalWatchFile";
+
+export type FolderSource = "sd" | "downloaded";
+
+/** Directories in `Workspace.documents`. */
+export const FOLDER_DIRECTORIES: Record<FolderSource, string> = { sd: "SD watches", downloaded: "Downloaded" };
+
+export interface FolderFile extends ExternalWatchFile {
+  source: FolderSource;
+  area: StorageArea;
+  modifiedAt: number;
+}
+
+export function createFolderFile(
+  storage: FileStorage,
+  location: Pick<FolderFile, "source" | "area" | "path">,
+  entry: FileEntry,
+): FolderFile {
+  return {
+    ...location,
+    id: `${location.area}:${location.path}`,
+    sizeBytes: entry.sizeBytes,
+    modifiedAt: entry.modifiedAt,
+    fingerprint: getFingerprint(entry),
+    async readContent() {
+      assertArchiveSize(entry.sizeBytes);
+      return storage.read(location.path);
+    },
+  };
+}
+
+/** The .watch files of one directory, newest first. */
+export async function listFolderFiles(
+  workspace: Workspace,
+  source: FolderSource,
+  area: StorageArea = "documents",
+): Promise<FolderFile[]> {
+  const storage = getStorage(workspace, area);
+  const directory = area === "documents" ? FOLDER_DIRECTORIES[source] : "";
+  return (await listFiles(storage, directory))
+    .filter((entry) => isArchiveName(entry.name))
+    .sort((left, right) => right.modifiedAt - left.modifiedAt || left.name.localeCompare(right.name))
+    .map((entry) => createFolderFile(storage, { source, area, path: joinPath(directory, entry.name) }, entry));
+}
