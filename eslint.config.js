@@ -41,7 +41,11 @@ module.exports = defineConfig([
   { files: TEST_FILES, languageOptions: { globals: globals.jest } },
   {
     files: ["**/*.ts", "**/*.tsx"],
-    rules: { "@typescript-eslint/no-explicit-any": "error", "import/no-named-as-default-member": "off" },
+    rules: {
+      "@typescript-eslint/no-explicit-any": "error",
+      "@typescript-eslint/no-empty-object-type": ["error", { allowInterfaces: "with-single-extends" }],
+      "import/no-named-as-default-member": "off",
+    },
   },
   {
     files: ["src/**/*.ts", "src/**/*.tsx"],

@@ -16,7 +16,7 @@ module.exports = {
       displayName: "android",
       preset: "jest-expo/android",
       testMatch: ["<rootDir>/{src,dev,test}/**/*.test.tsx"],
-      setupFilesAfterEnv: ["<rootDir>/test/setUpNativeMocks.js"],
+      setupFilesAfterEnv: ["<rootDir>/test/setUpNativeMocks.js", "<rootDir>/test/setUpSkia.js"],
       transformIgnorePatterns: [
         defaultIgnorePattern.replace("(?!(", `(?!(${ES_MODULE_PACKAGES.join("|")}|`),
         ...otherIgnorePatterns,

@@ -3,23 +3,22 @@ import { findSimilarWidget } from "../Collection/similarWidgets";
 import type { WatchSource } from "../Format/layers";
 import { addStopwatch } from "./addStopwatch";
 import { createSkip, type EditOutcome } from "./Edit";
+import { editTags, getTagEditLabel, type TagChanges } from "./editTags";
 
 /** An edit with its options. The journal stores it as JSON, to apply it again after the host app overwrote it. */
-export type EditRequest = { name: "addWidget"; widget: "stopwatch" };
+export type EditRequest = { name: "addWidget"; widget: "stopwatch" } | ({ name: "editTags" } & TagChanges);
 
 /** The name of the edit in History. */
 export function getEditLabel(request: EditRequest): string {
-  switch (request.widget) {
-    case "stopwatch":
-      return "Add stopwatch hands";
-  }
+  return request.name === "editTags" ? getTagEditLabel(request) : "Add stopwatch hands";
 }
 
 export function isAllowedOnProtected(request: EditRequest): boolean {
-  return request.name !== "addWidget";
+  return request.name === "editTags";
 }
 
 export function applyEdit(watch: WatchSource, request: EditRequest): EditOutcome {
+  if (request.name === "editTags") return editTags(watch, request);
   const similarWidgetCause = findSimilarWidget(detectWidgets(watch), request.widget);
   return similarWidgetCause ? createSkip("hasSimilar", similarWidgetCause) : addStopwatch(watch);
 }

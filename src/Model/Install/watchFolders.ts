@@ -36,16 +36,22 @@ export function createFolderFile(
   };
 }
 
-/** The .watch files of one directory, newest first. */
-export async function listFolderFiles(
-  workspace: Workspace,
-  source: FolderSource,
-  area: StorageArea = "documents",
-): Promise<FolderFile[]> {
+async function listArea(workspace: Workspace, source: FolderSource, area: StorageArea): Promise<FolderFile[]> {
   const storage = getStorage(workspace, area);
   const directory = area === "documents" ? FOLDER_DIRECTORIES[source] : "";
   return (await listFiles(storage, directory))
     .filter((entry) => isArchiveName(entry.name))
-    .sort((left, right) => right.modifiedAt - left.modifiedAt || left.name.localeCompare(right.name))
     .map((entry) => createFolderFile(storage, { source, area, path: joinPath(directory, entry.name) }, entry));
+}
+
+/** The source's .watch files, newest first. Downloaded includes the system's downloads where they can be reached. */
+export async function listFolderFiles(
+  workspace: Workspace,
+  source: FolderSource,
+  hasHostAccess: boolean,
+): Promise<FolderFile[]> {
+  const includesDownloads = source === "downloaded" && hasHostAccess && workspace.downloads !== null;
+  const files = await listArea(workspace, source, "documents");
+  if (includesDownloads) files.push(...(await listArea(workspace, source, "downloads")));
+  return files.sort((left, right) => right.modifiedAt - left.modifiedAt || left.path.localeCompare(right.path));
 }

@@ -10,6 +10,7 @@ const REASON_LABELS: Record<SkipReason, string> = {
 
 /** What happened to the completed items, by action. Any other action has "updated" them. */
 const PAST_PARTICIPLES: Record<string, string> = {
+  addFiles: "added",
   install: "installed",
   installBackup: "installed",
   createPhotoWatch: "installed",

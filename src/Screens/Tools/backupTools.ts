@@ -1,0 +1,3 @@
+import type { Tool } from "./Tool";
+
+export const EXPORT_COLLECTION_TOOLS: Tool[] = [];

@@ -1,0 +1,3 @@
+import type { Tool } from "./Tool";
+
+export const CLEANUP_TOOLS: Tool[] = [];

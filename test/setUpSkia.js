@@ -1,0 +1,1 @@
+/** Skia for component tests. */
