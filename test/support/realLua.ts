@@ -1,5 +1,8 @@
 /** Evaluates attribute expressions with the reference Lua 5.1, compiled to WebAssembly. */
-import { Lua } from "wasmoon-lua5.1";
+import type * as Wasmoon from "wasmoon-lua5.1";
+
+// The package calls import(), which Jest's module sandbox forbids, so Node's own loader loads it.
+const { Lua } = process.getBuiltinModule("module").createRequire(__filename)("wasmoon-lua5.1") as typeof Wasmoon;
 
 export type TagValues = Record<string, string | number | boolean>;
 
