@@ -1,10 +1,8 @@
 import { getFileName } from "../Services/paths";
 import { StorageError } from "../Services/StorageError";
+import { UserError } from "../Services/UserError";
 
-/** An error whose message is written for the app's users. */
-export class UserError extends Error {
-  override name = "UserError";
-}
+export { UserError };
 
 export type SkipReason = "protected" | "hasSimilar" | "notApplicable" | "failed";
 

@@ -29,5 +29,7 @@ export interface OperationRequest<Plan extends OperationPlan = OperationPlan> {
   ids: string[];
   /** Null runs the plan without asking, as Undo in the toast does. */
   confirmation: Confirmation<Plan> | null;
+  /** Plans from the index as it is, without a scan, so that it works while the host directory is out of reach. */
+  readsIndexOnly?: boolean;
   onFinished?(result: OperationResult): void;
 }

@@ -107,7 +107,10 @@ export function createOperationStore(stores: Omit<AppStores, "operation">): Stor
     const control = enterPhase({ name: "planning" });
     overlay.getState().hideToast();
     try {
-      const plan = await keepAwakeDuring(() => planOperation(workspace, request.planner, request.ids, control));
+      const { planner, ids, readsIndexOnly } = request;
+      const plan = await keepAwakeDuring(() =>
+        readsIndexOnly ? planner(workspace, ids, control) : planOperation(workspace, planner, ids, control),
+      );
       if (control.signal.aborted) return;
       if (request.confirmation) enterPhase({ name: "confirming", request, workspace, plan });
       else await runPlan(workspace, request, plan);

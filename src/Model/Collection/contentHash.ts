@@ -1,10 +1,9 @@
 /** What makes two faces the same face, whatever their titles and resource names. */
 import { getPlaceholderName } from "../Format/hostLayout";
-import type { WatchSource } from "../Format/layers";
 import { getImageNames } from "../Format/references";
 import { encodeText } from "../Format/text";
 import type { Workspace } from "../Workspace";
-import { readWatchSource } from "./readInstalledWatch";
+import { readWatchSource, type StoredSource } from "./readInstalledWatch";
 import type { ResourceCatalog } from "./ResourceCatalog";
 import { getImagePath } from "./ResourceLookup";
 import type { WatchFace } from "./WatchFace";
@@ -20,7 +19,7 @@ export interface ContentSignature {
 
 export async function computeSignature(
   { computeSha1 }: Pick<Workspace, "computeSha1">,
-  { definition, script }: WatchSource,
+  { definition, script, scriptContent }: StoredSource,
 ): Promise<ContentSignature> {
   const imageNames: string[] = [];
   const fontNames: string[] = [];
@@ -35,7 +34,12 @@ export async function computeSignature(
     if (element === definition.root) attributes.delete("name");
     return [element.depth, element.name, [...attributes]];
   });
-  const text = JSON.stringify([structure, definition.textNodes, script]).replaceAll(String.raw`\r\n`, String.raw`\n`);
+  // Decoding loses the bytes of a script that is not UTF-8.
+  const scriptKey = script.includes("\uFFFD") ? await computeSha1(scriptContent) : script;
+  const text = JSON.stringify([structure, definition.textNodes, scriptKey]).replaceAll(
+    String.raw`\r\n`,
+    String.raw`\n`,
+  );
   return { structureHash: await computeSha1(encodeText(text)), imageNames, fontNames };
 }
 

@@ -10,15 +10,21 @@ import type { Resource, ResourceCatalog } from "./ResourceCatalog";
 import { getImagePath } from "./ResourceLookup";
 import type { WatchFace } from "./WatchFace";
 
-export interface InstalledSource extends WatchSource {
+export interface StoredSource extends WatchSource {
+  /** The bytes that `script` was decoded from. */
+  scriptContent: Uint8Array;
+}
+
+export interface InstalledSource extends StoredSource {
   /** The bytes that `definition` was parsed from. */
   content: Uint8Array;
 }
 
 export async function readWatchSource({ host }: Workspace, face: WatchFace): Promise<InstalledSource> {
   const content = await host.read(face.path);
-  const script = face.parts.includes("script") ? decodeText(await host.read(getPartPath(face.id, "script"))) : "";
-  return { content, definition: decodeDefinition(content), script };
+  const hasScript = face.parts.includes("script");
+  const scriptContent = hasScript ? await host.read(getPartPath(face.id, "script")) : new Uint8Array();
+  return { content, definition: decodeDefinition(content), script: decodeText(scriptContent), scriptContent };
 }
 
 export interface ResolvedResources {

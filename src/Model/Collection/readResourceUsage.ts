@@ -1,6 +1,7 @@
+import { getPathKey } from "../../Services/paths";
 import { UserError } from "../errors";
 import { forEachConcurrently } from "../forEachConcurrently";
-import { hasProtectedExtension, WATCHES_DIRECTORY } from "../Format/hostLayout";
+import { hasProtectedExtension, WATCH_PARTS, WATCHES_DIRECTORY } from "../Format/hostLayout";
 import type { Workspace } from "../Workspace";
 import { ResourceCatalog, type Resource } from "./ResourceCatalog";
 import { scanCollection } from "./scanCollection";
@@ -20,7 +21,12 @@ export async function readResourceUsage(workspace: Workspace): Promise<ResourceU
   if ((await workspace.journal.getSteps({ state: "pending" })).length > 0) {
     throw new UserError("An interrupted change is not repaired yet, so no image is deleted");
   }
-  await workspace.host.verifyListing(WATCHES_DIRECTORY);
+  const rootEntries = await workspace.host.list("");
+  for (const directory of [WATCHES_DIRECTORY, WATCH_PARTS.script.directory]) {
+    if (rootEntries.some((entry) => getPathKey(entry.name) === directory))
+      await workspace.host.verifyListing(directory);
+  }
+  if (rootEntries.length === 0) await workspace.host.verifyListing("");
   await scanCollection(workspace, { isStrict: true });
   const faces = workspace.index.getFaces();
   const unreadableFace = faces.find((face) => face.unreadableCause !== null && !face.protected);

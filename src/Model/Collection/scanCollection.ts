@@ -90,12 +90,10 @@ async function readEntry(workspace: Workspace, listedFace: ListedFace): Promise<
   return { id, installedAt, fingerprint, readAt, face };
 }
 
-/** A failed listing can look like a short one, so each unlisted definition is confirmed absent by name. */
-async function confirmAbsent({ host }: Workspace, ids: string[]): Promise<void> {
-  await forEachConcurrently(ids, host.concurrency, async (id) => {
-    if (await host.stat(`${WATCHES_DIRECTORY}/${id}`)) {
-      throw new UserError(`The folder listing is incomplete: it leaves out ${id}`);
-    }
+/** A failed listing can look like a short one, so each file that should have been listed is looked up by name. */
+async function confirmAbsent({ host }: Workspace, paths: string[]): Promise<void> {
+  await forEachConcurrently(paths, host.concurrency, async (path) => {
+    if (await host.stat(path)) throw new UserError(`The folder listing is incomplete: it leaves out ${path}`);
   });
 }
 
@@ -104,11 +102,11 @@ export async function scanCollection(workspace: Workspace, { isStrict = false }:
   const { host, index } = workspace;
   const unlistedIds = new Set(index.getIds());
   const changedFaces: ListedFace[] = [];
-  const leftoverIds: string[] = [];
+  const expectedPaths: string[] = [];
   for (const watch of await listInstalledWatches(host)) {
     const definitionEntry = getDefinitionEntry(watch);
     if (!definitionEntry) {
-      leftoverIds.push(`${watch.stem}.xml`);
+      if (isStrict) expectedPaths.push(getPartPath(`${watch.stem}.xml`, "definition"));
       continue;
     }
     unlistedIds.delete(definitionEntry.name);
@@ -119,10 +117,13 @@ export async function scanCollection(workspace: Workspace, { isStrict = false }:
       fingerprint: getWatchFingerprint(watch),
     };
     const entry = index.getEntry(definitionEntry.name);
+    if (!watch.parts.script && entry?.face?.parts.includes("script")) {
+      expectedPaths.push(getPartPath(definitionEntry.name, "script"));
+    }
     const isUnchanged = entry?.fingerprint === listedFace.fingerprint;
     if (!isUnchanged || (isStrict && isFingerprintAmbiguous(listedFace, entry.readAt))) changedFaces.push(listedFace);
   }
-  await confirmAbsent(workspace, [...unlistedIds, ...(isStrict ? leftoverIds : [])]);
+  await confirmAbsent(workspace, [...expectedPaths, ...[...unlistedIds].map((id) => `${WATCHES_DIRECTORY}/${id}`)]);
   await index.update([], [...unlistedIds]);
 
   changedFaces.sort((left, right) => right.definitionEntry.modifiedAt - left.definitionEntry.modifiedAt);

@@ -122,8 +122,12 @@ export class ScriptDataFlow {
   private buildGraph(): void {
     this.inputsByNode = new Map();
     const mainChunk = parseScript(this.watch.script);
-    if (mainChunk) this.visit(mainChunk, { trigger: "main", result: "main", locals: new Map() });
     this.hasSyntaxError = mainChunk === null;
+    // The host's Lua may accept what this parser refuses, so the lines that parse alone still count.
+    const mainScope: Scope = { trigger: "main", result: "main", locals: new Map() };
+    for (const chunk of mainChunk ? [mainChunk] : this.watch.script.split("\n").map(parseScript)) {
+      if (chunk) this.visit(chunk, mainScope);
+    }
 
     const tapScripts = new Set(this.watch.definition.layers.map((layer) => getTapScript(getTapAction(layer))));
     for (const tapScript of tapScripts) {

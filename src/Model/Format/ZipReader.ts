@@ -23,6 +23,11 @@ function normalizeEntryName(name: string): string {
   return name.replaceAll("\\", "/").replace(/^(\.\/)+/, "");
 }
 
+/** False for a directory, and for a name in a legacy code page, which each reader decodes in its own way. */
+function isComparableFileName(name: string): boolean {
+  return name !== "" && !name.endsWith("/") && !name.includes("\uFFFD");
+}
+
 function leavesRoot(name: string): boolean {
   return /^(\/|[a-z]:)/i.test(name) || name.split("/").includes("..");
 }
@@ -82,6 +87,9 @@ export class ZipReader {
     const objectsByName = new Map(
       fileObjects.map((object) => [normalizeEntryName(object.name), object as StreamableZipObject]),
     );
+    // jszip takes names from the local headers, which no checksum covers.
+    const fileNames = entries.map((entry) => normalizeEntryName(entry.name)).filter(isComparableFileName);
+    if (fileNames.some((name) => !objectsByName.has(name))) throw new UserError(DAMAGED_MESSAGE);
     return new ZipReader(objectsByName, entries);
   }
 

@@ -33,7 +33,8 @@ export function parseArchiveDefinition(files: WatchFiles): Definition {
 
 export async function describeCandidate(workspace: Workspace, files: WatchFiles): Promise<InstallCandidate> {
   const definition = parseArchiveDefinition(files);
-  const watch = { definition, script: decodeText(files.parts.script ?? new Uint8Array()) };
+  const scriptContent = files.parts.script ?? new Uint8Array();
+  const watch = { definition, script: decodeText(scriptContent), scriptContent };
   const resources: BundledResource[] = [];
   await forEachConcurrently([...files.resources], 1, async ([path, content]) => {
     resources.push({ path, hash: await workspace.computeSha1(content), sizeBytes: content.length });

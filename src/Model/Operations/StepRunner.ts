@@ -27,6 +27,7 @@ function getWatchId({ area, path }: FileChange): string | null {
 
 /** Runs the steps of one operation: check for stale files, journal, write, complete. */
 export class StepRunner {
+  hasTouchedFiles = false;
   completedStepCount = 0;
   /** The SHA-1 of each shared resource that this run has confirmed or written, by key. */
   private readonly sharedHashes = new Map<string, string | null>();
@@ -67,8 +68,13 @@ export class StepRunner {
       checkedChanges[index] = await this.checkChange(change);
     });
     const changes = checkedChanges.filter((change) => change !== null);
-    if (changes.length === 0) return;
+    if (changes.length === 0) {
+      // A shared file may be back already, restored by the undo of a face that needs it.
+      if (description.revertedStepId !== undefined) await journal.setStepState(description.revertedStepId, "undone");
+      return;
+    }
 
+    this.hasTouchedFiles = true;
     const stepId = await journal.beginStep(this.describeStep(description, changes));
     const sharedChanges = changes.filter((change) => change.isShared);
     await forEachConcurrently(sharedChanges, host.concurrency, (change) => this.applyChange(change));

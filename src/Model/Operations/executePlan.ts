@@ -86,7 +86,8 @@ export function executePlan(
     const getCompletedItems = (): PlannedItem[] => plan.items.filter((item) => !errorsByItem.has(item));
 
     const errors = [...errorsByItem.values()];
-    const runNote = errors.some(isAccessLost) ? null : await finishRun(workspace, runner, getCompletedItems());
+    const needsFinishing = runner.hasTouchedFiles && !errors.some(isAccessLost);
+    const runNote = needsFinishing ? await finishRun(workspace, runner, getCompletedItems()) : null;
     await plan.complete?.(getCompletedItems(), { wasInterrupted: errors.some(isInterruption) }).catch((error) => {
       for (const item of getCompletedItems()) errorsByItem.set(item, error);
     });

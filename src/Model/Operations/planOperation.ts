@@ -5,15 +5,20 @@ import { describeError, SkipError, UserError } from "../errors";
 import { forEachConcurrently } from "../forEachConcurrently";
 import type { Workspace } from "../Workspace";
 import type { ItemLabel, OperationControl, OperationPlan, PlannedItem, Planner, SkippedItem } from "./OperationPlan";
-import { recoverJournal } from "./recoverJournal";
+import { recoverJournal, restoreStrandedDefinitions } from "./recoverJournal";
 
 export type ItemPlan = Omit<PlannedItem, keyof ItemLabel> & Partial<ItemLabel>;
 type ItemPlans = Pick<OperationPlan, "items" | "skipped">;
+
+/** Once a workspace has been inspected, its own journal covers every later change. */
+const inspectedWorkspaces = new WeakSet<Workspace>();
 
 /** Repairs an interrupted operation, then brings the index up to date. */
 export function refreshCollection(workspace: Workspace): Promise<void> {
   return workspace.mutex.run(async () => {
     await recoverJournal(workspace);
+    if (!inspectedWorkspaces.has(workspace)) await restoreStrandedDefinitions(workspace);
+    inspectedWorkspaces.add(workspace);
     await scanCollection(workspace);
   });
 }

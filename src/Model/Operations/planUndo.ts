@@ -59,20 +59,29 @@ async function invertFile({ journal }: Workspace, step: Step, file: StepFile): P
   };
 }
 
-async function assertUnchanged(workspace: Workspace, { area, path, newHash, originalHash }: StepFile): Promise<void> {
+/** The index has just been refreshed, so it answers for a definition without another read. */
+async function readCurrentHash(workspace: Workspace, { area, path }: StepFile): Promise<string | null> {
   const face = area === "host" && isDefinitionPath(path) ? workspace.index.getFace(getFileName(path)) : undefined;
-  const isIndexed = face?.path === path && face.definitionHash !== "";
-  const content = isIndexed ? null : await readIfPresent(getStorage(workspace, area), path);
-  const currentHash = isIndexed ? face.definitionHash : content && (await workspace.computeSha1(content));
-  if (currentHash === newHash) return;
-  if (currentHash === originalHash) throw new SkipError("notApplicable", "Already back as it was");
-  throw new SkipError("failed", currentHash ? "Has changed since then" : "Was removed since then");
+  if (face?.path === path && face.definitionHash !== "") return face.definitionHash;
+  const content = await readIfPresent(getStorage(workspace, area), path);
+  return content && workspace.computeSha1(content);
 }
 
 async function planStepUndo(workspace: Workspace, step: Step, deletedResources: DeletedResources): Promise<ItemPlan> {
   const ownFiles = step.files.filter((file) => !file.isShared).reverse();
   const mainFile = ownFiles.find((file) => isDefinitionPath(file.path)) ?? ownFiles[0];
-  if (mainFile) await assertUnchanged(workspace, mainFile);
+  const currentHash = mainFile && (await readCurrentHash(workspace, mainFile));
+  if (mainFile && currentHash !== mainFile.newHash) {
+    if (currentHash !== mainFile.originalHash) {
+      throw new SkipError("failed", currentHash ? "Has changed since then" : "Was removed since then");
+    }
+    // The host app has put the old definition back, but not the images that were deleted once it changed.
+    const restorations = await restoreResources(workspace, deletedResources, [
+      await invertFile(workspace, step, mainFile),
+    ]);
+    if (restorations.length === 0) throw new SkipError("notApplicable", "Already back as it was");
+    return { revertedStepId: step.id, prepareChanges: async () => restorations };
+  }
   return {
     revertedStepId: step.id,
     releasedResources: step.files.flatMap(({ isShared, path, newHash }) =>
