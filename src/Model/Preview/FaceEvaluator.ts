@@ -57,6 +57,10 @@ export class FaceEvaluator {
     private state: WatchState,
   ) {}
 
+  get isDim(): boolean {
+    return this.state.isDim;
+  }
+
   /** The issues of everything evaluated so far. */
   get issues(): EvaluationIssue[] {
     return this.script?.hasFailed ? ["script", ...this.valueIssues] : [...this.valueIssues];

@@ -12,12 +12,20 @@ const MAX_SCRIPT_LENGTH = 100_000;
 /** For the main chunk, and again for all callbacks of one state change together. */
 const MAX_SCRIPT_STEPS = 50_000;
 /** `{var_x}` is a table constructor, not a tag. */
-const TAG_OUTSIDE_STRINGS = new RegExp(
-  String.raw`${LUA_STRING_PATTERN}|${LUA_COMMENT_PATTERN}|\{var_\w*\}|${DATA_TAG_PATTERN}`,
-  "g",
-);
+const TAG_PATTERN = String.raw`(?!\{var_)${DATA_TAG_PATTERN}`;
+const TAG = new RegExp(TAG_PATTERN, "g");
+const TOKEN_WITH_TAGS = new RegExp(`${LUA_STRING_PATTERN}|${LUA_COMMENT_PATTERN}|${TAG_PATTERN}`, "g");
 const SIDE_EFFECT_NAMES = "action sfx vibrate transition unschedule_all anim_set anim_start".split(" ");
 const SIDE_EFFECT_FUNCTIONS = Object.fromEntries(SIDE_EFFECT_NAMES.map((name) => [`wm_${name}`, () => []]));
+
+/** A script outlives the moment in which it starts, so its tags become calls and not pasted values. */
+function convertTagsToCalls(source: string): string {
+  return source.replace(TOKEN_WITH_TAGS, (token) => {
+    const quote = /^["']/.exec(token)?.[0];
+    const converted = token.replace(TAG, quote ? `${quote}..wm_tag('$1')..${quote}` : "wm_tag('$1')");
+    return quote && converted !== token ? `(${converted})` : converted;
+  });
+}
 
 /** A face's Lua environment: the host's globals, the face's script, and the callbacks that the script defines. */
 export class FaceScript {
@@ -54,7 +62,7 @@ export class FaceScript {
   runStatements(source: string): void {
     this.runGuarded((budget) => {
       if (source.length > MAX_SCRIPT_LENGTH) throw new RangeError(`script length exceeds ${MAX_SCRIPT_LENGTH}`);
-      const chunk = parseScript(source.replace(TAG_OUTSIDE_STRINGS, (text, tag) => (tag ? `wm_tag('${tag}')` : text)));
+      const chunk = parseScript(convertTagsToCalls(source));
       if (!chunk) throw new SyntaxError("script is not valid Lua");
       this.interpreter.runChunk(chunk, budget);
     });

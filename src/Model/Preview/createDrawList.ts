@@ -1,0 +1,53 @@
+import type { Definition, XmlElement } from "../Format/definition";
+import type { DrawItem, DrawList, PreviewIssue } from "./DrawList";
+import type { FaceEvaluator } from "./FaceEvaluator";
+import { readLayerParts } from "./layerContent";
+import { readOutline, readShader, readShadow } from "./layerEffects";
+import { LayerReader } from "./LayerReader";
+
+/** The largest face seen has 169. */
+const MAX_LAYER_COUNT = 600;
+/** How the host applies these has not been established. */
+const UNSUPPORTED_ATTRIBUTES = ["skew_x", "skew_y", "squarify"];
+
+function isDisplayed(reader: LayerReader, isDim: boolean): boolean {
+  return reader.getChoice("display", ["bd", "b", "d", "n"]).includes(isDim ? "d" : "b");
+}
+
+function createItems(reader: LayerReader, isDim: boolean): DrawItem[] {
+  const opacity = isDisplayed(reader, isDim) ? reader.getOpacity("opacity") : 0;
+  if (opacity === 0) return [];
+  if (UNSUPPORTED_ATTRIBUTES.some((name) => reader.getNumber(name) !== 0)) reader.reportUnsupported();
+
+  const hasEffects = !isDim || reader.getRaw("effects_dim") === "y";
+  const layerFields = {
+    x: reader.getNumber("x"),
+    y: reader.getNumber("y"),
+    rotation: reader.getNumber("rotation"),
+    scaleX: reader.getNumber("anim_scale_x", 100) / 100,
+    scaleY: reader.getNumber("anim_scale_y", 100) / 100,
+    opacity,
+    color: reader.getColor(isDim && reader.getRaw("color_dim") !== "" ? "color_dim" : "color"),
+    ...readShader(reader),
+    shadow: hasEffects ? readShadow(reader) : undefined,
+    outline: hasEffects ? readOutline(reader) : undefined,
+  };
+  return readLayerParts(reader).map((part) => ({ ...layerFields, ...part }));
+}
+
+/** Evaluates `layers` in the evaluator's current state. */
+export function createDrawList(
+  definition: Definition,
+  evaluator: FaceEvaluator,
+  layers: XmlElement[] = definition.layers,
+): DrawList {
+  const issues = new Set<PreviewIssue>();
+  if (layers.length > MAX_LAYER_COUNT || definition.elements.length > definition.layers.length + 1) {
+    issues.add("unsupported");
+  }
+  const backgroundColor = new LayerReader(definition.root, evaluator, issues).getColor("bg_color", "#000000");
+  const items = layers
+    .slice(0, MAX_LAYER_COUNT)
+    .flatMap((layer) => createItems(new LayerReader(layer, evaluator, issues), evaluator.isDim));
+  return { backgroundColor, items, issues: [...new Set([...evaluator.issues, ...issues])] };
+}
