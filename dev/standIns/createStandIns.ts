@@ -4,6 +4,7 @@ import type { FileStorage } from "../../src/Services/FileStorage";
 import { SubdirectoryStorage } from "../../src/Services/SubdirectoryStorage";
 import { FakeBilling } from "../../test/FakeBilling";
 import { FakeFileExchange } from "./FakeFileExchange";
+import { FakeFtpServer } from "./FakeFtpClient";
 import { FakeHostAccess } from "./FakeHostAccess";
 import { FakePostsApi } from "./FakePostsApi";
 import { MemoryKeyValueStore } from "./MemoryKeyValueStore";
@@ -27,6 +28,8 @@ export interface StandIns {
   cache: MemoryStorage;
   /** The files of the sample posts. */
   postFiles: MemoryStorage;
+  /** A file manager that serves `sharedStorage`. */
+  ftpServer: FakeFtpServer;
   hostAccess: FakeHostAccess;
   fileExchange: FakeFileExchange;
   billing: FakeBilling;
@@ -39,10 +42,11 @@ export function createStandIns({ createUri, ...runtimeServices }: Runtime): Stan
   const documents = new MemoryStorage({ location: "/storage/1A2B-3C4D/Android/data/app.watchroll/files", createUri });
   const cache = new MemoryStorage({ location: "/data/user/0/app.watchroll/cache", createUri });
   const postFiles = new MemoryStorage({ location: "/posts", createUri });
+  const ftpServer = new FakeFtpServer(sharedStorage);
   const fakes = {
     documents,
     cache,
-    hostAccess: new FakeHostAccess(sharedStorage),
+    hostAccess: new FakeHostAccess(sharedStorage, ftpServer),
     fileExchange: new FakeFileExchange(cache),
     billing: new FakeBilling(),
     postsApi: new FakePostsApi(postFiles),
@@ -63,6 +67,7 @@ export function createStandIns({ createUri, ...runtimeServices }: Runtime): Stan
     ...fakes,
     services,
     sharedStorage,
+    ftpServer,
     postFiles,
     host: new SubdirectoryStorage(sharedStorage, HOST_DIRECTORY_NAME),
     downloads: new SubdirectoryStorage(sharedStorage, "Download"),
