@@ -4,16 +4,22 @@ import type { Billing, BillingResult } from "../src/Services/Billing";
 export class FakeBilling implements Billing {
   isPremium = false;
   isOffline = false;
+  isAvailable = true;
   /** What the next purchases end in. */
   purchaseStatus: BillingResult["status"] = "owned";
+  /** A payment was started and has not cleared. Setting `isPremium` clears it. */
+  private hasPendingPayment = false;
 
   async getEntitlement(): Promise<BillingResult> {
+    if (!this.isAvailable) return { status: "unavailable" };
     if (this.isOffline) return { status: "offline" };
-    return this.isPremium ? { status: "owned", purchaseToken: "test-purchase-token" } : { status: "notOwned" };
+    if (this.isPremium) return { status: "owned", purchaseToken: "test-purchase-token" };
+    return { status: this.hasPendingPayment ? "pending" : "notOwned" };
   }
 
   async buy(): Promise<BillingResult> {
-    if (this.isOffline) return { status: "offline" };
+    if (!this.isAvailable || this.isOffline) return this.getEntitlement();
+    this.hasPendingPayment = this.purchaseStatus === "pending";
     if (this.purchaseStatus !== "owned") return { status: this.purchaseStatus };
     this.isPremium = true;
     return this.getEntitlement();
