@@ -1,11 +1,66 @@
+/** States of the phone, the store and the network that the app can start in. It runs in a browser, a phone and Jest. */
+import { accessRequestSchema, DEFAULT_FIELDS } from "../src/Model/Access/accessRequest";
+import { loadConnectionStore } from "../src/State/connectionStore";
+import { loadEntitlementStore } from "../src/State/entitlementStore";
+import { enlargeCollection } from "./enlargeCollection";
 import { loadSamples } from "./samples/loadSamples";
 import type { StandIns } from "./standIns/createStandIns";
+import { TEST_FTP_LOGIN } from "./standIns/FakeFtpClient";
 
-/** Fills the stand-ins with the sample collection and puts them into the named states. */
-export async function applyScenarios(standIns: StandIns, names: string[]): Promise<void> {
-  if (!names.includes("empty"))
-    await loadSamples(standIns, new Uint8Array(await (await fetch("/samples.zip")).arrayBuffer()));
-  standIns.billing.isPremium = names.includes("premium");
-  standIns.billing.isOffline = names.includes("offline");
-  standIns.postsApi.isOffline = names.includes("offline");
+export const SCENARIOS = {
+  firstRun: { group: "Phone", label: "First run", description: "Current Android, nothing set up" },
+  restricted: { group: "Phone", label: "Restricted system", description: "Current Android, FTP set up" },
+  serverStopped: { group: "Phone", label: "FTP server stopped", description: "Lists show from the cache" },
+  hostMissing: { group: "Phone", label: "Host app missing", description: "WatchMaker is not installed" },
+  empty: { group: "Collection", label: "Empty", description: "No sample files" },
+  largeCollection: { group: "Collection", label: "2,000 faces", description: "Copies of the samples" },
+  premium: { group: "Store", label: "Premium", description: "Bought earlier" },
+  offline: { group: "Store", label: "Offline", description: "No store and no posts" },
+  purchaseRefused: { group: "Store", label: "Purchase refused", description: "Buy is declined" },
+  purchasePending: { group: "Store", label: "Purchase pending", description: "The payment does not clear" },
+  storeUnavailable: { group: "Store", label: "Store unavailable", description: "As in a build without billing" },
+} as const;
+
+export type ScenarioName = keyof typeof SCENARIOS;
+
+const CURRENT_API_LEVEL = 36;
+const LARGE_FACE_COUNT = 2000;
+
+/** An earlier session in which the user set up FTP and, with `fillsCache`, looked through the collection. */
+async function runFtpSession({ services }: StandIns, fillsCache: boolean): Promise<void> {
+  const connection = await loadConnectionStore(services);
+  const port = String(TEST_FTP_LOGIN.port);
+  await connection
+    .getState()
+    .connect(accessRequestSchema.parse({ ...DEFAULT_FIELDS, ...TEST_FTP_LOGIN, port, mode: "ftp" }));
+  if (!fillsCache) return;
+  await connection.getState().refresh();
+}
+
+/**
+ * Puts the stand-ins into the named scenarios; with none, the phone runs Android 10 with direct access. Without
+ * `sampleBundle`, the collection is whatever the caller has written.
+ */
+export async function applyScenarios(standIns: StandIns, names: string[], sampleBundle?: Uint8Array): Promise<void> {
+  const unknownName = names.find((name) => !(name in SCENARIOS));
+  if (unknownName) throw new Error(`Unknown scenario "${unknownName}"; expected ${Object.keys(SCENARIOS).join(", ")}`);
+  const isActive = (name: ScenarioName): boolean => names.includes(name);
+  const { billing, ftpServer, hostAccess, postsApi } = standIns;
+
+  if (sampleBundle && !isActive("empty")) await loadSamples(standIns, sampleBundle);
+  if (isActive("largeCollection")) await enlargeCollection(standIns.host, LARGE_FACE_COUNT);
+
+  const usesFtp = isActive("restricted") || isActive("serverStopped");
+  if (usesFtp || isActive("firstRun")) hostAccess.androidApiLevel = CURRENT_API_LEVEL;
+  if (usesFtp && !isActive("firstRun")) await runFtpSession(standIns, isActive("serverStopped"));
+  if (isActive("serverStopped")) ftpServer.status = "stopped";
+  if (isActive("hostMissing")) hostAccess.isHostInstalled = false;
+
+  if (isActive("premium")) billing.isPremium = true;
+  // An earlier check leaves the last known state that the app uses offline.
+  if (billing.isPremium) await (await loadEntitlementStore(standIns.services)).getState().refresh();
+  if (isActive("offline")) billing.isOffline = postsApi.isOffline = true;
+  if (isActive("purchaseRefused")) billing.purchaseStatus = "refused";
+  if (isActive("purchasePending")) billing.purchaseStatus = "pending";
+  if (isActive("storeUnavailable")) billing.isAvailable = false;
 }
