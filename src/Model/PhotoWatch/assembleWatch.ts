@@ -7,7 +7,6 @@ import type { Artwork, DraftLayer } from "./artwork";
 export interface WatchDraft {
   title: string;
   isSquare?: boolean;
-  isProtected?: boolean;
   /** Lowest first. A nested array is one part, such as a hand with its shadow. */
   layers: (DraftLayer | DraftLayer[])[];
   script?: string;
@@ -18,7 +17,7 @@ export interface ImageFile {
   content: Uint8Array;
 }
 
-function createRootAttributes({ title, isSquare, isProtected }: WatchDraft): Attributes {
+function createRootAttributes({ title, isSquare }: WatchDraft): Attributes {
   return {
     name: title,
     description: "",
@@ -31,7 +30,6 @@ function createRootAttributes({ title, isSquare, isProtected }: WatchDraft): Att
     ind_bg: "Y",
     hotword_loc: "tc",
     hotword_bg: "Y",
-    ...(isProtected ? { protection: "y" } : {}),
   };
 }
 

@@ -41,8 +41,8 @@ export const HAND_STYLES = {
   },
   moon: (length, half) => {
     const [ringCenter, ringRadius] = [length * 0.7, half * 1.25];
-    const stem = mirrorOutline([2.2, ringCenter - ringRadius + 0.5], [3.6, 0]);
-    const tip = mirrorOutline([0.5, length], [2.8, ringCenter + ringRadius - 0.5]);
+    const stem = mirrorOutline([half * 0.28, ringCenter - ringRadius + 0.5], [half * 0.46, 0]);
+    const tip = mirrorOutline([0.5, length], [half * 0.34, ringCenter + ringRadius - 0.5]);
     // The hole runs counter-clockwise, which cuts it out under the non-zero fill rule.
     const holeRadius = ringRadius * 0.68;
     const holeArc = `a${holeRadius} ${holeRadius} 0 1 0 0`;
