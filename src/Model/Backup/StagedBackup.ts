@@ -1,16 +1,13 @@
 import dayjs from "dayjs";
 import { UserError } from "../errors";
 import { FileNameAllocator } from "../fileNames";
-import { getStagingPath } from "../temporaryPaths";
 import type { Workspace } from "../Workspace";
-import { BACKUP_EXTENSION, getBackupPath } from "./backupDirectory";
+import { BACKUP_EXTENSION, getBackupPath, STAGING_PATH } from "./backupDirectory";
 import { openBackup } from "./openBackup";
-
-const STAGING_PATH = getStagingPath(getBackupPath(`backup${BACKUP_EXTENSION}`));
 
 /**
  * A backup file under a temporary name, which gets its real name only once all of it has been read back. Use it while
- * holding `Workspace.mutex`. `append` and `commit` reject with a UserError.
+ * holding `Workspace.mutex`, and end with `deletePartialBackup`. `append` and `commit` reject with a UserError.
  */
 export class StagedBackup {
   private sizeBytes = 0;
@@ -49,11 +46,6 @@ export class StagedBackup {
       await documents.rename(STAGING_PATH, getBackupPath(fileName));
       return fileName;
     });
-  }
-
-  /** Deletes the temporary file, if any. If that fails too, `deletePartialBackups` does it at the next refresh. */
-  async discard(): Promise<void> {
-    await this.services.documents.delete(STAGING_PATH).catch(() => undefined);
   }
 
   /** Asks for each name, because a failed listing can look empty and a rename would replace the older backup. */

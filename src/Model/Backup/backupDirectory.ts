@@ -5,11 +5,12 @@ import { listFiles } from "../../Services/storageQueries";
 import { describeError } from "../errors";
 import { forEachConcurrently } from "../forEachConcurrently";
 import { isSystemFile } from "../Format/archive";
-import { isTemporaryPath } from "../temporaryPaths";
+import { getStagingPath } from "../temporaryPaths";
 import { InvalidBackupError, openBackup, type BackupWatchFile } from "./openBackup";
 
 export const BACKUPS_DIRECTORY = "Backups";
 export const BACKUP_EXTENSION = ".zip";
+export const STAGING_PATH = getStagingPath(`${BACKUPS_DIRECTORY}/backup${BACKUP_EXTENSION}`);
 const SAMPLE_COUNT = 5;
 
 export interface Backup {
@@ -47,9 +48,10 @@ export async function listBackups(documents: LocalStorage): Promise<Backup[]> {
   return backups.sort((left, right) => right.createdAt - left.createdAt || left.fileName.localeCompare(right.fileName));
 }
 
-/** Deletes what a killed backup or import left behind. The caller holds `Workspace.mutex`, so none is under way. */
-export async function deletePartialBackups(documents: LocalStorage): Promise<void> {
-  for (const { name } of await listFiles(documents, BACKUPS_DIRECTORY)) {
-    if (isTemporaryPath(name)) await documents.delete(getBackupPath(name));
-  }
+/**
+ * Deletes what a killed backup or import left behind. The caller holds `Workspace.mutex`, so none is under way. It never
+ * rejects: the next call tries again.
+ */
+export async function deletePartialBackup(documents: LocalStorage): Promise<void> {
+  await documents.delete(STAGING_PATH).catch(() => undefined);
 }

@@ -4,7 +4,7 @@ import { forEachConcurrently } from "../forEachConcurrently";
 import type { OperationControl } from "../Operations/OperationPlan";
 import { isTemporaryPath } from "../temporaryPaths";
 import type { Workspace } from "../Workspace";
-import { BACKUPS_DIRECTORY, getBackupPath } from "./backupDirectory";
+import { BACKUPS_DIRECTORY, deletePartialBackup, getBackupPath } from "./backupDirectory";
 import { splitRange, type ByteRange } from "./byteRanges";
 import { openBackup } from "./openBackup";
 import { StagedBackup } from "./StagedBackup";
@@ -65,7 +65,7 @@ async function copyBackup(
     );
     return await stagedBackup.commit();
   } finally {
-    await stagedBackup.discard();
+    await deletePartialBackup(workspace.documents);
   }
 }
 

@@ -13,6 +13,7 @@ import { formatCount } from "../formatText";
 import type { OperationPlan, PlannedItem, Planner } from "../Operations/OperationPlan";
 import { planFaces } from "../Operations/planOperation";
 import type { Workspace } from "../Workspace";
+import { deletePartialBackup } from "./backupDirectory";
 import { BackupWriter } from "./BackupWriter";
 import { MAX_WATCH_COUNT } from "./manifest";
 import { StagedBackup } from "./StagedBackup";
@@ -105,7 +106,7 @@ export const planBackup: Planner<BackupPlan> = async (workspace, ids, control) =
       if (wasInterrupted) throw new UserError("The backup was stopped, so nothing was saved");
       if (completedItems.length > 0) await writer.finish();
     } finally {
-      await stagedBackup.discard();
+      await deletePartialBackup(workspace.documents);
     }
   };
   const totals = { estimatedSizeBytes, protectedCount };

@@ -1,6 +1,45 @@
-import type { ReactElement } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { useState, type ReactElement } from "react";
+import { useStore } from "zustand";
 import { Page } from "../../Components/Page";
+import { SelectionHeader } from "../../Components/Selection/SelectionHeader";
+import { LoadingMessage, StateMessage } from "../../Components/StateMessage";
+import { getBackupPath } from "../../Model/Backup/backupDirectory";
+import { openBackup } from "../../Model/Backup/openBackup";
+import { describeError } from "../../Model/errors";
+import { useStoredData } from "../../State/collectionHooks";
+import { createSelectionStore, type SelectionStore } from "../../State/selectionStore";
+import type { ScreenProps } from "../routes";
+import { BackupGrid } from "./BackupGrid";
+import { BackupsGate } from "./BackupsGate";
 
-export function BackupBrowserScreen(): ReactElement {
-  return <Page title="Backup">{null}</Page>;
+function BackupContent({ fileName, selection }: { fileName: string; selection: SelectionStore }): ReactElement {
+  const navigation = useNavigation();
+  const { data, error, refetch } = useStoredData(["backup", fileName], ({ documents }) =>
+    openBackup(documents, getBackupPath(fileName)),
+  );
+  if (error) {
+    return (
+      <StateMessage
+        icon="file-alert-outline"
+        title="Can't open this backup"
+        description={describeError(error)}
+        action={{ label: "Try again", onPress: () => void refetch() }}
+        secondaryAction={{ label: "Back to Backups", onPress: () => navigation.goBack() }}
+      />
+    );
+  }
+  return data ? <BackupGrid backup={data} selection={selection} /> : <LoadingMessage text="Opening the backup…" />;
+}
+
+export function BackupBrowserScreen({ route }: ScreenProps<"BackupBrowser">): ReactElement {
+  const [selection] = useState(createSelectionStore);
+  const isSelecting = useStore(selection, (state) => state.isActive);
+  return (
+    <Page title="Backup" header={isSelecting ? <SelectionHeader selection={selection} /> : undefined}>
+      <BackupsGate>
+        <BackupContent fileName={route.params.fileName} selection={selection} />
+      </BackupsGate>
+    </Page>
+  );
 }
