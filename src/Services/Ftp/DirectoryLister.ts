@@ -1,7 +1,7 @@
 import { getFileName, getPathKey } from "../paths";
 import { StorageError } from "../StorageError";
 import type { FtpConnection } from "./FtpConnection";
-import { getFtpDirectory } from "./ftpPaths";
+import { getFtpDirectory, isSafePath, resolveFtpPath } from "./ftpPaths";
 import { parseListLine, parseMlsdLine, type ListedEntry } from "./listingFormats";
 import { isPositiveReply } from "./ReplyParser";
 
@@ -9,6 +9,7 @@ type ListCommand = "MLSD -a" | "MLSD" | "LIST -a" | "LIST";
 
 /** A long listing yields the JavaScript thread after this many lines. */
 const LINES_PER_SLICE = 500;
+const LINE_FEED = 0x0a;
 
 const decoder = new TextDecoder();
 
@@ -89,9 +90,20 @@ export class DirectoryLister {
   private async requestListing(directory: string, command: ListCommand): Promise<ListedEntry[] | null> {
     if (this.unsupportedCommands.has(command)) return null;
     const { reply, content } = await this.connection.transfer(command);
-    if (content) return parseListing(directory, command, content);
+    if (content) {
+      const entries = await parseListing(directory, command, content);
+      if (content.at(-1) !== LINE_FEED) await this.assertNameComplete(directory, entries.at(-1));
+      return entries;
+    }
     // 450 is how some servers report that the path "-a" does not exist.
     if (reply.code >= 500 || reply.code === 450) return null;
     throw new StorageError("failed", directory, `the ${command} transfer ended with reply ${reply.code}`);
+  }
+
+  /** A listing without a final line break is either truncated, or from a server that omits the break. */
+  private async assertNameComplete(directory: string, lastEntry: ListedEntry | undefined): Promise<void> {
+    if (!lastEntry || lastEntry.isDirectory || !isSafePath(lastEntry.name)) return;
+    const reply = await this.connection.sendCommand(`SIZE ${resolveFtpPath(directory, lastEntry.name)}`);
+    if (reply.code === 550) throw new StorageError("failed", directory, "the listing ends within a name");
   }
 }

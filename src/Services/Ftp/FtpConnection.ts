@@ -57,23 +57,9 @@ export class FtpConnection {
   /** Runs a command that uses a data connection. It uploads `upload` if given, and otherwise downloads. */
   async transfer(command: string, upload?: Uint8Array): Promise<FtpTransfer> {
     const data = await this.openDataChannel();
-    try {
-      this.writeCommand(command);
-      const firstReply = await this.readReply();
-      if (firstReply.code >= 300) return { reply: firstReply, content: null };
-
-      const isSent = upload === undefined || (await this.sendContent(data, upload));
-      const reply = firstReply.code < 200 ? await this.readFinalReply() : firstReply;
-      // The reply can overtake the last bytes.
-      if (isPositiveReply(reply)) await this.waitUntil(() => data.state === "closed");
-      if (isPositiveReply(reply) && isSent && !data.error) return { reply, content: data.takeBytes() };
-
-      data.close();
-      await this.discardExtraReplies();
-      return { reply, content: null };
-    } finally {
-      data.close();
-    }
+    const transfer = await this.runTransfer(data, command, upload).finally(() => data.close());
+    if (!transfer.content) await this.discardExtraReplies();
+    return transfer;
   }
 
   close(): void {
@@ -100,6 +86,19 @@ export class FtpConnection {
     }
   }
 
+  private async runTransfer(data: SocketChannel, command: string, upload?: Uint8Array): Promise<FtpTransfer> {
+    this.writeCommand(command);
+    const firstReply = await this.readReply();
+    if (firstReply.code >= 300) return { reply: firstReply, content: null };
+
+    const isSent = upload === undefined || (await this.sendContent(data, upload));
+    const reply = firstReply.code < 200 ? await this.readFinalReply() : firstReply;
+    if (!isSent || !isPositiveReply(reply)) return { reply, content: null };
+    // The reply can overtake the last bytes.
+    await this.waitUntil(() => data.state === "closed");
+    return { reply, content: data.error ? null : data.takeBytes() };
+  }
+
   /** Resolves to false if the server ended the transfer before the last chunk. */
   private async sendContent(data: SocketChannel, content: Uint8Array): Promise<boolean> {
     const isRefused = (): boolean => this.replies.some((reply) => reply.code >= 400);
@@ -113,8 +112,12 @@ export class FtpConnection {
     return offset >= content.length;
   }
 
-  /** Apache FtpServer can follow a failed transfer with an extra 226, which would shift every later reply by one. */
+  /**
+   * Apache FtpServer can follow a failed transfer with an extra 226, which would shift every later reply by one. The
+   * round trip also lets pyftpdlib close the unused data connection, or it may close the next one instead.
+   */
   private async discardExtraReplies(): Promise<void> {
+    this.replies.length = 0;
     let reply = await this.sendCommand("TYPE I");
     while (reply.code !== 200) reply = await this.readReply();
   }
