@@ -1,30 +1,20 @@
-import { DIM_STATE_TAGS, findDataTags, includesAnyTag, SECOND_ROTATION_TAGS, SECOND_TAGS } from "../Format/dataTags";
-import { getAttribute, type XmlElement } from "../Format/definition";
-import { canShow, type WatchSource } from "../Format/layers";
+import { showsInDim } from "../Edits/hideSeconds";
+import { differsInDim } from "../Edits/removeDim";
+import { SecondsFinder } from "../Edits/SecondsFinder";
+import type { WatchSource } from "../Format/layers";
+import type { ScriptDataFlow } from "../Format/ScriptDataFlow";
 import type { WatchFace } from "./WatchFace";
 
-function differsInDim(layer: XmlElement): boolean {
-  const dimColor = layer.attributes.get("color_dim");
-  return (
-    getAttribute(layer, "display") !== "bd" ||
-    (dimColor !== undefined && dimColor !== getAttribute(layer, "color")) ||
-    includesAnyTag(findDataTags(layer.startTag), DIM_STATE_TAGS)
-  );
-}
+type DimState = Pick<WatchFace, "dimMode" | "hideSecondsInDim">;
 
-function showsSeconds(layer: XmlElement): boolean {
-  return (
-    includesAnyTag(findDataTags(getAttribute(layer, "rotation")), SECOND_ROTATION_TAGS) ||
-    includesAnyTag(findDataTags(getAttribute(layer, "text")), SECOND_TAGS)
-  );
-}
-
-export function detectDimState({ definition }: WatchSource): Pick<WatchFace, "dimMode" | "hideSecondsInDim"> {
-  const visibleLayers = definition.layers.filter(canShow);
-  const secondsLayers = visibleLayers.filter(showsSeconds);
+/** Uses the rules of Remove dim and Hide seconds, so that a state is set exactly when its tool has nothing to do. */
+export function detectDimState(watch: WatchSource, dataFlow?: ScriptDataFlow): DimState {
+  const { layers } = watch.definition;
+  const finder = new SecondsFinder(watch, dataFlow);
+  const hasSeconds = (isInDim: boolean): boolean =>
+    layers.some((layer) => showsInDim(layer) === isInDim && finder.getUse(layer) !== null);
   return {
-    dimMode: visibleLayers.some(differsInDim) ? "normal" : "bright",
-    hideSecondsInDim:
-      secondsLayers.length > 0 && secondsLayers.every((layer) => getAttribute(layer, "display") === "b"),
+    dimMode: layers.some(differsInDim) ? "normal" : "bright",
+    hideSecondsInDim: hasSeconds(false) && !hasSeconds(true),
   };
 }

@@ -3,16 +3,22 @@ import {
   CLOCK_TAGS,
   findDataTags,
   findValueTags,
+  HOUR_TAGS,
   includesAnyTag,
   isCalendarTag,
   isCompassTag,
   isTimeZoneTag,
+  MINUTE_TAGS,
   PHONE_BATTERY_TAGS,
+  STOPWATCH_TAGS,
   WATCH_BATTERY_TAGS,
 } from "../Format/dataTags";
 import { getAttribute, type XmlElement } from "../Format/definition";
 import { removeComments } from "../Format/lua";
 import { ASSIGNED_BY_TIMER, UNPARSED_SCRIPT, type ScriptDataFlow } from "../Format/ScriptDataFlow";
+
+/** False for a layer whose attributes are all constants. */
+export const MAY_BE_DYNAMIC = /[{(]|var_|tweens\./;
 
 function isOtherIndicatorTag(tag: string): boolean {
   return (
@@ -44,8 +50,18 @@ export function isScriptDriven(expression: string, dataFlow: ScriptDataFlow): bo
   return sources.some((source) => CLOCK_TAGS.has(source) || source === ASSIGNED_BY_TIMER || source === UNPARSED_SCRIPT);
 }
 
-/** The index of the lowest hand, or the layer count if the face has none. */
-export function findLowestHandIndex(layers: XmlElement[]): number {
-  const index = layers.findIndex(isHand);
-  return index < 0 ? layers.length : index;
+export function showsHoursOrMinutes(tags: string[]): boolean {
+  return tags.some((tag) => HOUR_TAGS.has(tag) || MINUTE_TAGS.has(tag) || /^dr(h|m$)/.test(tag));
+}
+
+/** A hand in the widest sense: a layer that turns or travels with the clock, or points at another reading. */
+export function isIndicator(layer: XmlElement, dataFlow: ScriptDataFlow): boolean {
+  if (!MAY_BE_DYNAMIC.test(layer.startTag)) return false;
+  const rotationTags = dataFlow.getAllTags(getAttribute(layer, "rotation"));
+  const positionTags = ["x", "y"].flatMap((name) => dataFlow.getAllTags(getAttribute(layer, name)));
+  return (
+    includesAnyTag([...rotationTags, ...positionTags], CLOCK_TAGS) ||
+    [STOPWATCH_TAGS, WATCH_BATTERY_TAGS, PHONE_BATTERY_TAGS].some((tags) => includesAnyTag(rotationTags, tags)) ||
+    rotationTags.some((tag) => isTimeZoneTag(tag) || tag === ASSIGNED_BY_TIMER)
+  );
 }

@@ -1,76 +1,86 @@
-import { getAttribute, getNumber, type Definition, type XmlElement } from "../Format/definition";
-import { createShapeLayer, getTapAction, type WatchSource } from "../Format/layers";
+/** Finds room for invisible tap targets between the face's own. */
+import type { Definition } from "../Format/definition";
+import { createShapeLayer, getTapAction, isSquareFace, type WatchSource } from "../Format/layers";
 import type { Attributes } from "../Format/splices";
-
-/** An axis-aligned rectangle by its centre, in face units. */
-export interface Box {
-  x: number;
-  y: number;
-  width: number;
-  height: number;
-}
+import { CENTER, findClearArea, getDialPoint, type Area, type Box, type Point } from "./Geometry/areas";
+import { measureLayers, type LayerExtent } from "./Geometry/layerGeometry";
+import { findTopIndex, isLightLayer } from "./light";
 
 const MIN_BACKDROP_SIZE = 400;
-const ZONE_SIZES = [120, 90, 64];
-const ZONE_DISTANCES = [120, 170];
-/** Degrees clockwise from 12 o'clock, in order of preference. */
-const TOGGLE_ANGLES = [0, 90, 45, 315, 270, 135, 225, 180];
-const RESET_ANGLES = [180, 270, 225, 135, 90, 315, 45, 0];
+/** Largest first. */
+const STOPWATCH_ZONE_SIZES = [150, 120, 90, 64, 48];
+const LIGHT_ZONE_SIZES = [120, 90, 64, 48];
+/** The first leaves the centre to the light, even with the largest zone. */
+const ZONE_DISTANCES = [135, 100, 170, 205];
 
-function overlaps(left: Box, right: Box): boolean {
-  return (
-    Math.abs(left.x - right.x) * 2 < left.width + right.width &&
-    Math.abs(left.y - right.y) * 2 < left.height + right.height
-  );
+/** `angles` are in degrees clockwise from 12 o'clock, in order of preference. */
+function createPositions(angles: number[]): Point[] {
+  return angles.flatMap((angle) => ZONE_DISTANCES.map((distance) => getDialPoint(angle, distance)));
 }
 
-function getBox(layer: XmlElement): Box {
-  const width = Math.abs(getNumber(layer, "width") ?? 100);
-  const height = Math.abs(getNumber(layer, "height") ?? 100);
-  const [vertical, horizontal] = getAttribute(layer, "alignment");
-  const x = (getNumber(layer, "x") ?? 0) + (horizontal === "l" ? width / 2 : horizontal === "r" ? -width / 2 : 0);
-  const y = (getNumber(layer, "y") ?? 0) + (vertical === "t" ? height / 2 : vertical === "b" ? -height / 2 : 0);
-  return { x, y, width, height };
+const TOGGLE_POSITIONS = createPositions([0, 90, 45, 315, 270, 135, 225, 180]);
+const RESET_POSITIONS = createPositions([180, 270, 225, 135, 90, 315, 45, 0]);
+const LIGHT_POSITIONS = [CENTER, ...createPositions([270, 90, 315, 45, 225, 135, 0, 180])];
+
+interface TapTargets {
+  areas: Area[];
+  /** Whether a target spans the whole dial. Nothing can be clear of it, so it is not in `areas`. */
+  hasBackdrop: boolean;
 }
 
-function findFreeZone(angles: number[], occupiedBoxes: Box[]): Box | undefined {
-  const candidates = ZONE_SIZES.flatMap((size) =>
-    angles.flatMap((angle) =>
-      ZONE_DISTANCES.map((distance) => ({
-        x: Math.round(distance * Math.sin((angle * Math.PI) / 180)),
-        y: Math.round(-distance * Math.cos((angle * Math.PI) / 180)),
-        width: size,
-        height: size,
-      })),
-    ),
-  );
-  return candidates.find((candidate) => !occupiedBoxes.some((box) => overlaps(candidate, box)));
+function isBackdrop({ minSide }: LayerExtent): boolean {
+  return minSide >= MIN_BACKDROP_SIZE;
+}
+
+function findTapTargets(watch: WatchSource): TapTargets {
+  const layers = watch.definition.layers.filter((layer) => getTapAction(layer) !== "");
+  const extents = measureLayers(watch, layers);
+  return {
+    areas: extents.filter((extent) => !isBackdrop(extent)).flatMap((extent) => extent.areas),
+    hasBackdrop: extents.some((extent) => isBackdrop(extent) && !isLightLayer(extent.layer)),
+  };
+}
+
+function findZone(watch: WatchSource, sizes: number[], positions: Point[], obstacles: Area[]): Box | null {
+  for (const size of sizes) {
+    const shape = { ...CENTER, width: size, height: size };
+    const zone = findClearArea(shape, positions, obstacles, isSquareFace(watch.definition));
+    if (zone) return zone;
+  }
+  return null;
 }
 
 export interface StopwatchZones {
   toggle: Box;
   reset: Box;
-  /** Whether the zones lie on a tap target that spans the whole dial, which nothing can be clear of. */
   coversBackdrop: boolean;
 }
 
-function isBackdrop({ width, height }: Box): boolean {
-  return Math.min(width, height) >= MIN_BACKDROP_SIZE;
+/** Two zones clear of the face's own tap zones and of each other, or null if there is no room. */
+export function placeStopwatchZones(watch: WatchSource): StopwatchZones | null {
+  const { areas, hasBackdrop } = findTapTargets(watch);
+  // The largest toggle zone can take the only room for the reset zone.
+  for (const size of STOPWATCH_ZONE_SIZES) {
+    const toggle = findZone(watch, [size], TOGGLE_POSITIONS, areas);
+    const reset = toggle && findZone(watch, STOPWATCH_ZONE_SIZES, RESET_POSITIONS, [...areas, toggle]);
+    if (toggle && reset) return { toggle, reset, coversBackdrop: hasBackdrop };
+  }
+  return null;
 }
 
-/** Two zones clear of the face's own tap zones and of each other, or null if there is no room. */
-export function placeStopwatchZones({ definition }: WatchSource): StopwatchZones | null {
-  const tapBoxes = definition.layers.filter((layer) => getTapAction(layer) !== "").map(getBox);
-  const occupiedBoxes = tapBoxes.filter((box) => !isBackdrop(box));
-  const toggle = findFreeZone(TOGGLE_ANGLES, occupiedBoxes);
-  const reset = toggle && findFreeZone(RESET_ANGLES, [...occupiedBoxes, toggle]);
-  return toggle && reset ? { toggle, reset, coversBackdrop: tapBoxes.some(isBackdrop) } : null;
+/** A zone clear of all other tap zones, in the centre if that is free, or null if there is no room. */
+export function placeLightZone(watch: WatchSource): { zone: Box; coversBackdrop: boolean } | null {
+  const { areas, hasBackdrop } = findTapTargets(watch);
+  const zone =
+    findZone(watch, LIGHT_ZONE_SIZES.slice(0, 2), [CENTER], areas) ??
+    findZone(watch, LIGHT_ZONE_SIZES, LIGHT_POSITIONS, areas);
+  return zone && { zone, coversBackdrop: hasBackdrop };
 }
 
 export function findTapZoneIndex(definition: Definition): number {
-  return definition.layers.length;
+  return findTopIndex(definition);
 }
 
-export function createTapZoneLayer(box: Box, name: string, tapAction: string): Attributes {
-  return { name, ...createShapeLayer({ ...box, opacity: 0, tap_action: tapAction }) };
+export function createTapZoneLayer({ x, y, width, height }: Box, name: string, tapAction: string): Attributes {
+  return { name, ...createShapeLayer({ x, y, width, height, opacity: 0, tap_action: tapAction }) };
 }
