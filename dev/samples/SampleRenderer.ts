@@ -13,6 +13,7 @@ import type { Sample } from "./sampleCollection";
 /** Turns drafts into files. Equal artwork is drawn once and has one name, so faces come to share images. */
 export class SampleRenderer {
   private readonly imagesByArtwork = new Map<string, ImageFile>();
+  private readonly previewsByLayers = new Map<WatchDraft["layers"], WatchFiles["parts"]>();
   private imageCount = 0;
 
   constructor(private readonly encodeImage: (artwork: Artwork) => Uint8Array) {}
@@ -31,10 +32,7 @@ export class SampleRenderer {
       if (!hasLayerWith(face, "font", font)) continue;
       files.resources.set(`${FONTS_DIRECTORY}/${font}.ttf`, fs.readFileSync(require.resolve(fontModule)));
     }
-    if (!lacksPreview) files.parts.preview = await renderPreview(files);
-    if (!lacksPreview && hasLayerWith(face, "display", "b")) {
-      files.parts.dimPreview = await renderPreview(files, { state: { isDim: true } });
-    }
+    if (!lacksPreview) Object.assign(files.parts, await this.renderPreviews(face, files));
     // The marker comes last, because a protected face cannot be rendered.
     if (isProtected) {
       const { source, root } = parseArchiveDefinition(files);
@@ -51,6 +49,16 @@ export class SampleRenderer {
     };
     this.imagesByArtwork.set(key, image);
     return image;
+  }
+
+  /** Only a face with dim-only layers has a dim preview. */
+  private async renderPreviews(face: WatchDraft, files: WatchFiles): Promise<WatchFiles["parts"]> {
+    const previews = this.previewsByLayers.get(face.layers) ?? {
+      preview: await renderPreview(files),
+      ...(hasLayerWith(face, "display", "d") && { dimPreview: await renderPreview(files, { state: { isDim: true } }) }),
+    };
+    this.previewsByLayers.set(face.layers, previews);
+    return previews;
   }
 
   private allocateName(artwork: Artwork): string {

@@ -6,11 +6,12 @@ import { parseTitle } from "../../src/Model/Format/title";
 import { encodeArtwork } from "../../src/Rendering/encodeArtwork";
 import { loadSkia } from "../node/loadSkia";
 import type { SamplePost } from "../standIns/FakePostsApi";
+import { BUNDLE_TIME } from "./loadSamples";
 import { ARCHIVED_SAMPLES, INSTALLED_SAMPLES, ORPHANED_DIALS, SAMPLE_POSTS } from "./sampleCollection";
 import { SampleRenderer } from "./SampleRenderer";
 
 function addFile(zip: JSZip, path: string, content: Uint8Array | string | undefined, ageInDays: number): void {
-  const date = dayjs().subtract(ageInDays, "day").subtract(20, "minute").toDate();
+  const date = dayjs(BUNDLE_TIME).subtract(ageInDays, "day").subtract(20, "minute").toDate();
   if (content) zip.file(path, content, { date, createFolders: false });
 }
 

@@ -12,9 +12,8 @@ const BUNDLE_PATH = path.join(PUBLIC_DIRECTORY, "samples.zip");
 const FINGERPRINT_PATH = path.join(PUBLIC_DIRECTORY, "samples.sha1");
 const BUNDLE_SOURCE_DIRECTORIES = ["dev/samples", "src/Model/PhotoWatch", "src/Model/Preview", "src/Rendering"];
 
-/** It includes the date, because the samples' file times are relative to the day of the build. */
 function computeBundleFingerprint(): string {
-  const hash = createHash("sha1").update(new Date().toDateString());
+  const hash = createHash("sha1");
   for (const directory of BUNDLE_SOURCE_DIRECTORIES.map((name) => path.join(ROOT_DIRECTORY, name))) {
     const fileNames = fs.readdirSync(directory, { recursive: true, encoding: "utf8" }).sort();
     for (const fileName of fileNames.filter((name) => name.endsWith(".ts"))) {

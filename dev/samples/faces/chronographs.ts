@@ -25,8 +25,8 @@ function createChronograph(title: string, palette: Palette): WatchDraft {
   const { ink, subdial, subdialInk, handMetal } = palette;
   const font = "BarlowCondensed-Medium";
   const createSubdialLabels = (x: number, top: string, bottom: string) => [
-    createText(top, x, -37, { font, size: 19, color: subdialInk }),
-    createText(bottom, x, 37, { font, size: 19, color: subdialInk }),
+    createText(top, x, -37, { font, size: 17, color: subdialInk }),
+    createText(bottom, x, 37, { font, size: 17, color: subdialInk }),
   ];
   return {
     title,
@@ -50,7 +50,7 @@ function createChronograph(title: string, palette: Palette): WatchDraft {
         ...[-SUBDIAL_OFFSET, SUBDIAL_OFFSET].map((x) => paintSubdial(x, 0, 62, subdial, subdialInk, palette.caseMetal)),
         paintCase(palette.caseMetal),
       ]),
-      createLabels(TACHYMETER_LABELS, 228, { font, size: 21, color: "#f5eedb" }, "radial"),
+      createLabels(TACHYMETER_LABELS, 228, { font, size: 19, color: "#f5eedb" }, "radial"),
       createText("CHRONOGRAPH", 0, 104, { font, size: 19, color: ink }),
       createSubdialLabels(-SUBDIAL_OFFSET, "60", "30"),
       createSubdialLabels(SUBDIAL_OFFSET, "30", "15"),

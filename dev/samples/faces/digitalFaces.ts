@@ -47,7 +47,7 @@ export const NIGHT_RUNNER: WatchDraft = {
       ...createReadout("PHONE", "{pblp}", 96, "#54c8ff"),
       ...createReadout("OUTSIDE", "{wt}°", 0, "#ffc14d"),
     ]),
-    createText(TIME, 0, -52, bold(142, "#ffffff"), { color_dim: "8b9994" }),
+    createText(TIME, 0, -48, bold(126, "#ffffff"), { color_dim: "8b9994" }),
   ],
 };
 
@@ -57,7 +57,7 @@ export const THREE_RINGS: WatchDraft = {
     createGauge(248, 26, "#ff9f1c", "{drss}/360"),
     createGauge(216, 26, "#ff4f81", "{drm}/360"),
     createGauge(184, 26, "#8f7bff", "{drh}/360"),
-    createText(TIME, 0, -6, bold(104, "#ffffff")),
+    createText(TIME, 0, 0, bold(90, "#ffffff")),
   ],
 };
 
@@ -65,9 +65,9 @@ export const TANGERINE_STACK: WatchDraft = {
   title: "Tangerine Stack [daily]",
   layers: [
     createDial([paintLacquer({ light: "#ff9a2e", dark: "#ee3f37" })], { display: "b" }),
-    createText("{dh23z}", 0, -104, bold(212, "#fff8ec"), { color_dim: "ff9a2e" }),
-    createText("{dmz}", 0, 86, bold(212, "#3d0f1c"), { color_dim: "b5b0a8" }),
-    createText("{dsz}", 166, -4, medium(44, "#fff8ec")),
+    createText("{dh23z}", 0, -95, bold(186, "#fff8ec"), { color_dim: "ff9a2e" }),
+    createText("{dmz}", 0, 95, bold(186, "#3d0f1c"), { color_dim: "b5b0a8" }),
+    createText("{dsz}", 168, 0, medium(42, "#fff8ec")),
   ],
 };
 
@@ -94,8 +94,8 @@ export const POCKET_LCD: WatchDraft = {
     createText("WATER RESIST", 0, 172, techno(20, "#f2b632")),
     createText("{ddw}", -174, -84, techno(36, LCD_INK), { ...UPPER_CASE, alignment: "cl" }),
     createText("{dd}", 174, -84, techno(36, LCD_INK), { alignment: "cr" }),
-    createText(TIME, -36, 32, bold(112, LCD_INK)),
-    createText("{dsz}", 146, 52, bold(56, LCD_INK)),
+    createText(TIME, -36, 38, bold(94, LCD_INK)),
+    createText("{dsz}", 148, 58, bold(50, LCD_INK)),
   ],
 };
 
@@ -171,7 +171,7 @@ export const NEON_GRID: WatchDraft = {
       ],
       { display: "b" },
     ),
-    createText(TIME, 0, 118, techno(80, "#ffffff"), { color_dim: "19d9ff" }),
+    createText(TIME, 0, 118, techno(72, "#ffffff"), { color_dim: "19d9ff" }),
     createText(DATE, 0, -164, techno(26, "#7cf3ff"), UPPER_CASE),
   ],
 };
@@ -202,7 +202,7 @@ export const TOPO_TRAIL: WatchDraft = {
       paintTicks({ count: 72, radius: 248, length: 10, width: 2, color: "#dfe9d8" }),
       paintTicks({ count: 4, radius: 248, length: 24, width: 6, color: "#ff7a33" }),
     ]),
-    createText(TIME, 0, -20, bold(150, "#ffffff")),
+    createText(TIME, 0, -14, bold(134, "#ffffff")),
     createText(DATE, 0, 96, medium(36, "#c5e86c"), UPPER_CASE),
   ],
 };

@@ -62,7 +62,7 @@ function paintDivingBezel(metal: Tones, insert: Tones, pipColor: string) {
   ]);
 }
 
-const DIVING_BEZEL_LABELS = createLabels("- 10 20 30 40 50", 225, condensed(36, "#f4f7fa"), "radial");
+const DIVING_BEZEL_LABELS = createLabels("- 10 20 30 40 50", 225, condensed(30, "#f4f7fa"), "radial");
 
 export const BLUE_DIVER: WatchDraft = {
   title: "Blue Diver [blue] [sport]",
@@ -78,7 +78,7 @@ export const BLUE_DIVER: WatchDraft = {
       ...DIVING_BEZEL_LABELS,
     ]),
     createDimMarkers(190, "#8ff0d0"),
-    createText("{dd}", 154, 0, condensed(30, "#10151c"), { color_dim: "8ff0d0" }),
+    createText("{dd}", 154, 0, condensed(26, "#10151c"), { color_dim: "8ff0d0" }),
     createText("DEEP WATER", 0, -88, condensed(19, "#ffffff")),
     createText("{blp}", 0, 100, condensed(24, "#ffa45c")),
     createHands("sword", 182, 19, STEEL),
@@ -117,7 +117,7 @@ export const MERIDIAN_GMT: WatchDraft = {
         },
       ]),
     ]),
-    createLabels("24 2 4 6 8 10 12 14 16 18 20 22", 225, condensed(32, CREAM_LUME), "radial"),
+    createLabels("24 2 4 6 8 10 12 14 16 18 20 22", 225, condensed(27, CREAM_LUME), "radial"),
     createText("MERIDIAN", 0, -88, condensed(19, CREAM_LUME)),
     createHandLayers(
       {
@@ -146,7 +146,7 @@ function createFieldFace(title: string, dial: Tones, ink: string, handMetal: Ton
         paintMarkers({ radius: 235, length: 17, width: 16, innerWidth: 0, metal: { light: ink, dark: ink } }),
         paintCase({ light: "#d9dbd6", dark: "#62665f" }),
       ]),
-      createHourRing(184, condensed(58, ink)),
+      createHourRing(182, condensed(50, ink)),
       createText("FIELD", 0, -104, condensed(20, mixColors(ink, dial.dark, 0.2))),
       createHands("syringe", 216, 20, handMetal, CREAM_LUME),
       createSecondHand(224, secondColor),
@@ -188,7 +188,7 @@ export const ARCTIC_PILOT: WatchDraft = {
       }),
       paintCase(DARK_STEEL),
     ]),
-    createHourRing(172, { font: "BarlowCondensed-Bold", size: 54, color: "#16283c" }, [12]),
+    createHourRing(172, { font: "BarlowCondensed-Bold", size: 48, color: "#16283c" }, [12]),
     createHands("sword", 216, 22, BLACK_LACQUER, "#e9f8ff"),
     createSecondHand(226, "#1795d8"),
   ],
@@ -206,7 +206,7 @@ export const GLACIER_HOBNAIL: WatchDraft = {
       paintWindow(182, 0, 50, STEEL, "#ffffff"),
       paintCase(STEEL),
     ]),
-    createText("{dd}", 182, 0, condensed(30, "#17394f")),
+    createText("{dd}", 182, 0, condensed(26, "#17394f")),
     createHands("baton", 210, 22, DARK_STEEL),
     createSecondHand(220, "#17394f"),
   ],
