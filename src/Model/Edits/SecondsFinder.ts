@@ -13,15 +13,16 @@ export type SecondsUse = "layer" | "text";
 /** They count seconds, but can drive any hand. */
 const RUNNING_TIME_TAGS = new Set(["dtp", "depoch"]);
 const GAUGE_SHADER = /^(Segment|Progress)/;
+const SAMPLE_MINUTE = new Date(2026, 0, 10, 10, 18).getTime();
 /** A fifth, a third and half of a minute after the first: a faster animation repeats itself at one of them. */
 const MOTION_SAMPLE_SECONDS = [2, 14, 22, 32];
-/** Both odd, so that a blinking colon looks the same. */
-const TEXT_SAMPLE_SECONDS = [5, 47];
+/** Both are odd and in the first half of the second, so that a blinking colon looks the same. */
+const TEXT_SAMPLE_SECONDS = [5.125, 47.25];
 /** In degrees or face units. A minute hand moves less in a fifth of a minute. */
 const MIN_MOVEMENT = 10;
 
 function createDimState(second: number): WatchState {
-  return { time: new Date(2026, 0, 10, 10, 18, second, second * 20).getTime(), isDim: true, stopwatchMs: 0 };
+  return { time: SAMPLE_MINUTE + second * 1000, isDim: true, stopwatchMs: 0 };
 }
 
 function isSecondTag(tag: string): boolean {

@@ -25,10 +25,22 @@ export const RADIANS_PER_DEGREE = Math.PI / 180;
 const USABLE_RADIUS = FACE_SIZE / 2 - 6;
 
 /** `angle` is in degrees, clockwise from 12 o'clock. */
-export function getDialPoint(angle: number, distance: number): Point {
+function getDialPoint(angle: number, distance: number): Point {
   const radians = angle * RADIANS_PER_DEGREE;
   // Adding 0 turns -0 into 0.
   return { x: Math.round(distance * Math.sin(radians)) + 0, y: Math.round(-distance * Math.cos(radians)) + 0 };
+}
+
+/** `firstAngles`, the upper diagonals, and then every other multiple of 15 degrees from the top of the dial down. */
+export function completeAngles(firstAngles: number[]): number[] {
+  const allAngles = Array.from({ length: 24 }, (_, index) => index * 15).sort(
+    (left, right) => Math.min(left, 360 - left) - Math.min(right, 360 - right),
+  );
+  return [...new Set([...firstAngles, 315, 45, ...allAngles])];
+}
+
+export function listDialPoints(angles: number[], distances: number[]): Point[] {
+  return angles.flatMap((angle) => distances.map((distance) => getDialPoint(angle, distance)));
 }
 
 export function createRing({ x, y }: Point, innerRadius: number, outerRadius: number): Area {

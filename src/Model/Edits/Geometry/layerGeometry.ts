@@ -25,9 +25,12 @@ export interface LayerExtent {
   areas: Area[];
   /** The shorter side of its bounds at one moment. */
   minSide: number;
+  changesWithTime: boolean;
 }
 
 export const POSE_ATTRIBUTES = ["x", "y", "rotation", "width", "height", "radius", "text_size"];
+/** A layer with this `minSide` spans the whole dial. */
+export const MIN_BACKDROP_SIZE = 400;
 const DEFAULT_SIZE = 100;
 const DEFAULT_TEXT_SIZE = 40;
 const DEFAULT_MARKER_LENGTH = 30;
@@ -151,10 +154,15 @@ export function measureLayers(watch: WatchSource, layers: XmlElement[]): LayerEx
   const dataFlow = new ScriptDataFlow(watch);
   const extents = layers.map((layer) => {
     const areas = measureLayer(layer, evaluator);
-    return { layer, areas, minSide: Math.min(areas[0]?.width ?? 0, areas[0]?.height ?? 0) };
+    return {
+      layer,
+      areas,
+      minSide: Math.min(areas[0]?.width ?? 0, areas[0]?.height ?? 0),
+      changesWithTime: changesExtentWithTime(layer, dataFlow),
+    };
   });
 
-  const changingExtents = extents.filter(({ layer }) => changesExtentWithTime(layer, dataFlow));
+  const changingExtents = extents.filter((extent) => extent.changesWithTime);
   if (changingExtents.length === 0) return extents;
   const usesStopwatch = changingExtents.some(({ layer }) => /\{sw/i.test(layer.startTag));
   for (const state of usesStopwatch ? [...DAY_STATES, ...STOPWATCH_STATES] : DAY_STATES) {

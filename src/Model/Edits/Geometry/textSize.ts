@@ -31,8 +31,10 @@ function getExtraLength(tag: string): number {
 
 /** The size of `text`, the value of the attribute `source`, at a `text_size` of 1. */
 export function measureText(text: string, source: string): Size {
-  const lines = text.split("\n");
-  const extraLength = [...new Set(findDataTags(source))].reduce((sum, tag) => sum + getExtraLength(tag), 0);
+  const extraLengths = [...new Set(findDataTags(source))].map(getExtraLength);
+  const extraLength = extraLengths.reduce((sum, length) => sum + length, 0);
+  // Arithmetic on the stand-in for an unknown value, such as a timestamp, gives numbers that the watch never shows.
+  const lines = (extraLengths.includes(EXTRA_UNKNOWN_LENGTH) ? text.replace(/\d{5,}/g, "0") : text).split("\n");
   const width = Math.max(...lines.map(measureLine)) + extraLength * DEFAULT_WIDTH;
   return { width, height: lines.length * LINE_HEIGHT };
 }

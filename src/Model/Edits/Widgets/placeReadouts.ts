@@ -1,69 +1,67 @@
-import { getAttribute, getNumber, type XmlElement } from "../../Format/definition";
-import { canShow, isSquareFace, type WatchSource } from "../../Format/layers";
+import { isSquareFace, type WatchSource } from "../../Format/layers";
 import { createRing, expandArea, findClearArea, type Area, type Point } from "../Geometry/areas";
-import { isTextLayer, measureLayers, POSE_ATTRIBUTES } from "../Geometry/layerGeometry";
-import { isWidgetLayer, type WidgetDesign } from "./widgetLayers";
+import { findObstacles } from "./findObstacles";
+import type { WidgetDesign } from "./widgetLayers";
+
+/** Each list is in order of preference, and includes the one before it. */
+export interface Positions {
+  classic: Point[];
+  inner: Point[];
+  all: Point[];
+}
 
 export interface Readout extends WidgetDesign {
-  /** In order of preference. */
-  positions: Point[];
+  positions: Positions;
+}
+
+interface Attempt {
+  scale: number;
+  positions: keyof Positions;
+  avoidsDetails: boolean;
 }
 
 const CLEARANCE = 3;
-/** A larger picture or shape is a background. */
-const MAX_DETAIL_SIZE = 200;
 
-/** In order of preference. A full-size readout on a subdial looks worse than a small one beside it. */
-const ATTEMPTS = [
-  { scale: 1, avoidsDetails: true },
-  { scale: 0.8, avoidsDetails: true },
-  { scale: 1, avoidsDetails: false },
-  { scale: 0.8, avoidsDetails: false },
-  { scale: 0.68, avoidsDetails: false },
+/** In order of preference. A small readout at a classic position looks better than a full-size one elsewhere. */
+const ATTEMPTS: Attempt[] = [
+  { scale: 1, positions: "classic", avoidsDetails: true },
+  { scale: 0.84, positions: "classic", avoidsDetails: true },
+  { scale: 0.84, positions: "inner", avoidsDetails: true },
+  { scale: 0.7, positions: "inner", avoidsDetails: true },
+  { scale: 0.84, positions: "all", avoidsDetails: false },
+  { scale: 0.7, positions: "all", avoidsDetails: false },
 ];
-
-/** Text, a sprite that shows digits or a state, or a widget that was added before. */
-function isRead(layer: XmlElement): boolean {
-  const isSmallSprite = layer.attributes.has("cond_value") && (getNumber(layer, "width") ?? 0) <= MAX_DETAIL_SIZE;
-  return isTextLayer(layer) || isSmallSprite || isWidgetLayer(layer);
-}
-
-/** A logo, an index or a subdial: something that stands still and is not the background. */
-function isDetail(layer: XmlElement): boolean {
-  if (layer.startTag.includes("{") && POSE_ATTRIBUTES.some((name) => getAttribute(layer, name).includes("{"))) {
-    return false;
-  }
-  return Math.min(getNumber(layer, "width") ?? 0, getNumber(layer, "height") ?? 0) <= MAX_DETAIL_SIZE;
-}
 
 function scaleShape(shape: Area, scale: number): Area {
   if (shape.ring) return createRing(shape, 0, shape.ring.outerRadius * scale);
   return { ...shape, width: shape.width * scale, height: shape.height * scale };
 }
 
-function placeAtScale(readouts: Readout[], scale: number, obstacles: Area[], isSquare: boolean): Area[] | null {
+function placeInOrder(readouts: Readout[], attempt: Attempt, obstacles: Area[], isSquare: boolean): Area[] | null {
   const areas: Area[] = [];
   for (const { shape, positions } of readouts) {
-    const paddedShape = expandArea(scaleShape(shape, scale), CLEARANCE);
-    const area = findClearArea(paddedShape, positions, [...areas, ...obstacles], isSquare);
+    const paddedShape = expandArea(scaleShape(shape, attempt.scale), CLEARANCE);
+    const area = findClearArea(paddedShape, positions[attempt.positions], [...areas, ...obstacles], isSquare);
     if (!area) return null;
     areas.push(expandArea(area, -CLEARANCE));
   }
   return areas;
 }
 
+/** Between such obstacles, a left and a right readout end up at mirrored positions. */
+function addMirrorImages(obstacles: Area[]): Area[] {
+  return [...obstacles, ...obstacles.map((obstacle) => ({ ...obstacle, x: -obstacle.x }))];
+}
+
 /** One area for each of `readouts`, all at the same scale and clear of text, or null if the face has no room. */
 export function placeReadouts(watch: WatchSource, readouts: Readout[]): Area[] | null {
-  const layers = watch.definition.layers.filter((layer) => canShow(layer) && (isRead(layer) || isDetail(layer)));
-  const textAreas: Area[] = [];
-  const detailAreas: Area[] = [];
-  for (const { layer, areas, minSide } of measureLayers(watch, layers)) {
-    if (isRead(layer)) textAreas.push(...areas);
-    else if (minSide <= MAX_DETAIL_SIZE || layer.attributes.has("radius")) detailAreas.push(...areas);
-  }
-  for (const { scale, avoidsDetails } of ATTEMPTS) {
-    const obstacles = avoidsDetails ? [...textAreas, ...detailAreas] : textAreas;
-    const areas = placeAtScale(readouts, scale, obstacles, isSquareFace(watch.definition));
+  const { readable, details } = findObstacles(watch);
+  const isSquare = isSquareFace(watch.definition);
+  for (const attempt of ATTEMPTS) {
+    const obstacles = attempt.avoidsDetails ? [...readable, ...details] : readable;
+    const areas =
+      (readouts.length > 1 ? placeInOrder(readouts, attempt, addMirrorImages(obstacles), isSquare) : null) ??
+      placeInOrder(readouts, attempt, obstacles, isSquare);
     if (areas) return areas;
   }
   return null;

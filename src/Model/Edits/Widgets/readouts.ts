@@ -1,8 +1,9 @@
 /** The widgets that show a reading: what each shows, and its preferred positions. */
 import type { WatchSource } from "../../Format/layers";
 import type { EditOutcome } from "../Edit";
-import { getDialPoint, type Point } from "../Geometry/areas";
+import { completeAngles, listDialPoints } from "../Geometry/areas";
 import { addReadouts } from "./addReadouts";
+import type { Positions } from "./placeReadouts";
 import { designGauge, designWindow } from "./widgetLayers";
 
 type TemperatureUnit = "celsius" | "fahrenheit";
@@ -15,43 +16,39 @@ export interface WidgetOptions {
 }
 
 /** Numerals that are painted into a dial image cannot be measured, and they lie near the rim. */
-const INNER_DISTANCES = [120, 95, 145];
+const INNER_DISTANCES = [112, 95, 80, 130, 148];
 const OUTER_DISTANCES = [170, 195, 220, 270];
-const ANGLE_STEP = 15;
 
-/** All inner positions come before the outer ones, and each group keeps the order of `angles`. */
-function createPositions(angles: number[]): Point[] {
-  return [INNER_DISTANCES, OUTER_DISTANCES].flatMap((distances) =>
-    angles.flatMap((angle) => distances.map((distance) => getDialPoint(angle, distance))),
-  );
+/** Each list keeps the order of its angles. */
+function createPositions(classicAngles: number[], allAngles: number[] = completeAngles(classicAngles)): Positions {
+  const inner = listDialPoints(allAngles, INNER_DISTANCES);
+  return {
+    classic: listDialPoints(classicAngles, INNER_DISTANCES),
+    inner,
+    all: [...inner, ...listDialPoints(allAngles, OUTER_DISTANCES)],
+  };
 }
 
-/** `classicAngles`, then the rest of the dial from the top down, so that the batteries keep their room. */
-function createWindowPositions(classicAngles: number[]): Point[] {
-  const otherAngles = Array.from({ length: 360 / ANGLE_STEP }, (_, index) => index * ANGLE_STEP)
-    .filter((angle) => !classicAngles.includes(angle))
-    .sort((left, right) => Math.min(left, 360 - left) - Math.min(right, 360 - right));
-  return createPositions([...classicAngles, ...otherAngles]);
-}
-
-const DATE_POSITIONS = createWindowPositions([90, 180, 270, 0]);
-const TIME_POSITIONS = createWindowPositions([180, 0, 270, 90]);
-const TEMPERATURE_POSITIONS = createWindowPositions([270, 0, 180, 90]);
-/** The first lies between a window at 3 o'clock and one at 6 o'clock. */
-const BOTTOM_RIGHT_POSITIONS = [{ x: 96, y: 74 }, ...createPositions([135, 125, 145, 115, 155, 105, 165])];
-const BOTTOM_LEFT_POSITIONS = BOTTOM_RIGHT_POSITIONS.map(({ x, y }) => ({ x: -x, y }));
+const DATE_POSITIONS = createPositions([90, 270, 0, 180]);
+const TIME_POSITIONS = createPositions([180, 0, 270, 90]);
+const TEMPERATURE_POSITIONS = createPositions([270, 0, 180, 90]);
+/** At 128 degrees a subdial fits between a window at 3 o'clock and one at 6 o'clock. */
+const BOTTOM_RIGHT_ANGLES = [128, 138, 118, 148, 108, 158];
+const BOTTOM_LEFT_ANGLES = BOTTOM_RIGHT_ANGLES.map((angle) => 360 - angle);
+const BOTTOM_RIGHT_POSITIONS = createPositions(BOTTOM_RIGHT_ANGLES.slice(0, 2), BOTTOM_RIGHT_ANGLES);
+const BOTTOM_LEFT_POSITIONS = createPositions(BOTTOM_LEFT_ANGLES.slice(0, 2), BOTTOM_LEFT_ANGLES);
 
 export function addDate(watch: WatchSource): EditOutcome {
   return addReadouts(watch, [{ ...designWindow("date", 54, "{dd}", 22), positions: DATE_POSITIONS }]);
 }
 
 export function addDayDate(watch: WatchSource): EditOutcome {
-  return addReadouts(watch, [{ ...designWindow("day and date", 112, "{ddw} {dd}", 18), positions: DATE_POSITIONS }]);
+  return addReadouts(watch, [{ ...designWindow("day and date", 106, "{ddw} {dd}", 18), positions: DATE_POSITIONS }]);
 }
 
 export function addDigitalTime(watch: WatchSource, { uses24HourClock = true }: WidgetOptions): EditOutcome {
   const text = uses24HourClock ? "{dh23z}:{dmz}" : "{dh}:{dmz}";
-  return addReadouts(watch, [{ ...designWindow("digital time", 96, text, 22), positions: TIME_POSITIONS }]);
+  return addReadouts(watch, [{ ...designWindow("digital time", 92, text, 22), positions: TIME_POSITIONS }]);
 }
 
 export function addBatteries(watch: WatchSource): EditOutcome {
@@ -72,5 +69,5 @@ function createTemperatureText(unit: TemperatureUnit): string {
 
 export function addTemperature(watch: WatchSource, { temperatureUnit = "celsius" }: WidgetOptions): EditOutcome {
   const text = createTemperatureText(temperatureUnit);
-  return addReadouts(watch, [{ ...designWindow("temperature", 88, text, 20), positions: TEMPERATURE_POSITIONS }]);
+  return addReadouts(watch, [{ ...designWindow("temperature", 86, text, 20), positions: TEMPERATURE_POSITIONS }]);
 }

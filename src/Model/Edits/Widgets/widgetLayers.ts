@@ -9,8 +9,8 @@ export const WIDGET_FONT_NAME = "Roboto-Regular";
 const NAME_PREFIX = "Watchroll: ";
 const RIM_WIDTH = 2;
 const GAUGE_WIDTH = 4;
-const WINDOW_HEIGHT = 40;
-const SUBDIAL_DIAMETER = 84;
+const WINDOW_HEIGHT = 38;
+const SUBDIAL_DIAMETER = 78;
 
 export interface WidgetPalette {
   rim: string;
@@ -68,8 +68,8 @@ export function designGauge(name: string, percent: string, text: string, label: 
       createDisc(SUBDIAL_DIAMETER, palette.rim),
       createDisc(SUBDIAL_DIAMETER, palette.gauge, arc),
       createDisc(SUBDIAL_DIAMETER - GAUGE_WIDTH * 2, palette.plate),
-      createText(text, 19, palette.text, { y: -7 }),
-      createText(label, 10, palette.label, { y: 16 }),
+      createText(text, 18, palette.text, { y: -7 }),
+      createText(label, 10, palette.label, { y: 15 }),
     ],
   };
 }
