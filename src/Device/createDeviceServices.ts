@@ -11,7 +11,7 @@ import { createHostAccess } from "./createHostAccess";
 import { DeviceFileExchange } from "./DeviceFileExchange";
 import { devicePhotos } from "./devicePhotos";
 import { createDatabaseOpener } from "./ExpoDatabase";
-import { readWidgetFont } from "./readWidgetFont";
+import { readWidgetFont } from "./readAsset";
 import { chooseDocumentsDirectory } from "./Storage/chooseDocumentsDirectory";
 import { DirectStorage } from "./Storage/DirectStorage";
 import { systemServices } from "./systemServices";
