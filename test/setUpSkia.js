@@ -1,1 +1,12 @@
-/** Skia for component tests. */
+/** Component tests draw with the real Skia, through the package's own mock and CanvasKit. Its views stay empty. */
+const fs = require("node:fs");
+const initializeCanvasKit = require("canvaskit-wasm/bin/full/canvaskit");
+
+// The mock takes this object when the app is imported, which is before the WebAssembly module can finish loading.
+global.CanvasKit = {};
+require("@shopify/react-native-skia/jestSetup");
+
+beforeAll(async () => {
+  const wasmBinary = fs.readFileSync(require.resolve("canvaskit-wasm/bin/full/canvaskit.wasm"));
+  Object.assign(global.CanvasKit, await initializeCanvasKit({ wasmBinary }));
+});

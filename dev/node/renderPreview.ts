@@ -1,8 +1,8 @@
 import type { WatchFiles } from "../../src/Model/Format/archive";
 import { FACE_SIZE } from "../../src/Model/Format/layers";
 import { SHOWCASE_STATE, type WatchState } from "../../src/Model/Preview/WatchState";
-import { FaceRenderer } from "../../src/Rendering/FaceRenderer";
-import { encodeDrawing, runInScope, type ImageFormatName } from "../../src/Rendering/skiaApi";
+import { renderFaceStill } from "../../src/Rendering/renderStills";
+import type { ImageFormatName } from "../../src/Rendering/skiaApi";
 import { loadSkia } from "./loadSkia";
 import { readWidgetFont } from "./nodeRuntime";
 
@@ -18,10 +18,5 @@ export interface PreviewOptions {
 export async function renderPreview(files: WatchFiles, options: PreviewOptions = {}): Promise<Uint8Array> {
   const { state, size = FACE_SIZE, format = "jpeg" } = options;
   const [skia, defaultFont] = await Promise.all([loadSkia(), readWidgetFont()]);
-  return runInScope((scope) => {
-    const renderer = scope.add(new FaceRenderer(skia, files, defaultFont));
-    return encodeDrawing(skia, { width: size, height: size, format }, (canvas) => {
-      renderer.draw(canvas, size, { ...SHOWCASE_STATE, ...state });
-    });
-  });
+  return renderFaceStill(skia, files, { state: { ...SHOWCASE_STATE, ...state }, size, format, defaultFont });
 }

@@ -6,6 +6,8 @@ const MAX_IMAGE_PIXELS = 3200 * 3200;
 const MAX_FACE_PIXELS = 4 * MAX_IMAGE_PIXELS;
 /** The font that is always at hand: it is the host's default, and the added widgets use it. */
 const DEFAULT_FONT_NAMES = ["", "Roboto-Regular"];
+const DEFAULT_CAP_HEIGHT_PER_EM = 0.71;
+const MEASURING_FONT_SIZE = 256;
 
 const HSV_SHADER_SOURCE = `
 uniform shader source;
@@ -36,12 +38,33 @@ export function openImage(skia: SkiaApi, content: Uint8Array, maxPixels = MAX_IM
   return null;
 }
 
+interface MeasuredTypeface {
+  typeface: SkTypeface;
+  capHeightPerEm: number;
+}
+
+/** Bisects for the top of "M" with glyph intercepts, the only outline query that native Skia and CanvasKit share. */
+function measureCapHeight(skia: SkiaApi, typeface: SkTypeface): number {
+  return runInScope((scope) => {
+    const font = scope.add(skia.Font(typeface, MEASURING_FONT_SIZE));
+    const glyphIds = font.getGlyphIDs("M");
+    const limit = 2 * MEASURING_FONT_SIZE;
+    let [low, high] = [0, limit];
+    while (high - low > 1) {
+      const height = (low + high) / 2;
+      if (font.getGlyphIntercepts(glyphIds, [skia.Point(0, 0)], -limit, -height).length > 0) low = height;
+      else high = height;
+    }
+    return glyphIds[0] && low > 0 ? low / MEASURING_FONT_SIZE : DEFAULT_CAP_HEIGHT_PER_EM;
+  });
+}
+
 /** The Skia objects that outlive a frame, each created on first use. */
 export class FaceAssets {
   private readonly scope = new DisposalScope();
   private readonly lookup: ResourceLookup<{ path: string; content: Uint8Array }>;
   private readonly images = new Map<Uint8Array, SkImage | null>();
-  private readonly typefaces = new Map<Uint8Array, SkTypeface | null>();
+  private readonly typefaces = new Map<Uint8Array, MeasuredTypeface | null>();
   private hsvEffect: SkRuntimeEffect | null = null;
   private remainingPixels = MAX_FACE_PIXELS;
 
@@ -72,10 +95,10 @@ export class FaceAssets {
   }
 
   /** Falls back to the default font. The caller disposes of the result. */
-  createFont(fontName: string, fontSize: number): SkFont {
-    const typeface = this.findTypeface(fontName) ?? this.openTypeface(this.defaultFont);
-    if (!typeface) throw new Error("defaultFont is not a font file");
-    const font = this.skia.Font(typeface, fontSize);
+  createFont(fontName: string, capHeight: number): SkFont {
+    const measured = this.findTypeface(fontName) ?? this.openTypeface(this.defaultFont);
+    if (!measured) throw new Error("defaultFont is not a font file");
+    const font = this.skia.Font(measured.typeface, capHeight / measured.capHeightPerEm);
     font.setSubpixel(true);
     font.setLinearMetrics(true);
     font.setHinting(HINTING_NONE);
@@ -92,15 +115,16 @@ export class FaceAssets {
     this.scope.dispose();
   }
 
-  private findTypeface(fontName: string): SkTypeface | null {
+  private findTypeface(fontName: string): MeasuredTypeface | null {
     const file = this.lookup.findFontFiles(fontName).find(({ path }) => /\.[ot]tf$/i.test(path));
     return file ? this.openTypeface(file.content) : null;
   }
 
-  private openTypeface(content: Uint8Array): SkTypeface | null {
+  private openTypeface(content: Uint8Array): MeasuredTypeface | null {
     if (!this.typefaces.has(content)) {
       const data = this.scope.add(createData(this.skia, content));
-      this.typefaces.set(content, this.scope.add(this.skia.Typeface.MakeFreeTypeFaceFromData(data)));
+      const typeface = this.scope.add(this.skia.Typeface.MakeFreeTypeFaceFromData(data));
+      this.typefaces.set(content, typeface && { typeface, capHeightPerEm: measureCapHeight(this.skia, typeface) });
     }
     return this.typefaces.get(content) ?? null;
   }

@@ -94,10 +94,10 @@ export class ItemPainter {
     return { bounds, texture, draw: (paint) => this.canvas.drawRect(bounds, paint) };
   }
 
-  private createTextFigure({ fontName, fontSize, layout }: TextContent): Figure {
+  private createTextFigure({ fontName, capHeight, layout }: TextContent): Figure {
     const { canvas } = this;
-    const font = this.scope.add(this.assets.createFont(fontName, fontSize));
-    const { runs, bounds } = layOutText(font, layout);
+    const font = this.scope.add(this.assets.createFont(fontName, capHeight));
+    const { runs, bounds } = layOutText(font, capHeight, layout);
     const draw = (paint: SkPaint) => {
       for (const run of runs.filter(({ text }) => text.trim() !== "")) {
         canvas.save();
@@ -146,7 +146,7 @@ export class ItemPainter {
     if (!shader || shader.kind === "hsv") return Shader.MakeColor(this.skia.Color(color));
     const colors = shader.colors.map((gradientColor) => this.skia.Color(gradientColor));
     if (shader.kind === "radialGradient") {
-      const radius = Math.max((Math.max(bounds.width, bounds.height) * shader.scale) / 2, 0.01);
+      const radius = Math.max(bounds.width, bounds.height) * Math.max(shader.scale, 0.001);
       return Shader.MakeRadialGradient(getRelativePoint(bounds, 0, 0), radius, colors, null, TILE_CLAMP);
     }
     const start = getRelativePoint(bounds, shader.scale / 2, shader.angle);

@@ -21,36 +21,30 @@ function measureWidth(font: SkFont, text: string): number {
   return text === "" ? 0 : font.getGlyphWidths(font.getGlyphIDs(text)).reduce((sum, width) => sum + width, 0);
 }
 
-/** The distance from the middle of a line down to its baseline. */
-function getBaselineOffset(font: SkFont): number {
-  const { ascent, descent } = font.getMetrics();
-  return -(ascent + descent) / 2;
-}
-
 function createSquare(radius: number): Rect {
   return { x: -radius, y: -radius, width: 2 * radius, height: 2 * radius };
 }
 
-function layOutBlock(font: SkFont, text: string, anchor: Anchor): LaidOutText {
-  const { ascent, descent } = font.getMetrics();
-  const lineHeight = descent - ascent;
+function layOutBlock(font: SkFont, capHeight: number, text: string, anchor: Anchor): LaidOutText {
+  const { ascent, descent, leading } = font.getMetrics();
+  const lineHeight = descent - ascent + leading;
   const lines = text.split(/\r?\n/).map((line) => ({ line, width: measureWidth(font, line) }));
   const width = Math.max(...lines.map((line) => line.width));
-  const height = lines.length * lineHeight;
+  const height = capHeight + (lines.length - 1) * lineHeight;
   const bounds = { x: -anchor.x * width, y: -anchor.y * height, width, height };
   const runs = lines.map(({ line, width: lineWidth }, index) => ({
     ...ORIGIN,
     text: line,
     offsetX: -anchor.x * lineWidth,
-    offsetY: bounds.y + (index + 0.5) * lineHeight + getBaselineOffset(font),
+    offsetY: bounds.y + capHeight + index * lineHeight,
   }));
   return { runs, bounds };
 }
 
 /** Centred at 12 o'clock, or upright at 6 o'clock. */
-function layOutArc(font: SkFont, text: string, radius: number, isAtTop: boolean): LaidOutText {
+function layOutArc(font: SkFont, capHeight: number, text: string, radius: number, isAtTop: boolean): LaidOutText {
   const signedRadius = isAtTop ? radius : -radius;
-  const offsetY = getBaselineOffset(font);
+  const offsetY = capHeight / 2;
   let distance = -measureWidth(font, text) / 2;
   const runs = [...text].map((character) => {
     const width = measureWidth(font, character);
@@ -61,14 +55,15 @@ function layOutArc(font: SkFont, text: string, radius: number, isAtTop: boolean)
   return { runs, bounds: createSquare(radius) };
 }
 
-export function layOutText(font: SkFont, layout: TextLayout): LaidOutText {
+/** Text is aligned by the height of its capitals, as in the host. */
+export function layOutText(font: SkFont, capHeight: number, layout: TextLayout): LaidOutText {
   switch (layout.kind) {
     case "block":
-      return layOutBlock(font, layout.text, layout.anchor);
+      return layOutBlock(font, capHeight, layout.text, layout.anchor);
     case "arc":
-      return layOutArc(font, layout.text, layout.radius, layout.isAtTop);
+      return layOutArc(font, capHeight, layout.text, layout.radius, layout.isAtTop);
     case "labels": {
-      const offsetY = getBaselineOffset(font);
+      const offsetY = capHeight / 2;
       const runs = layout.labels.map((label) => ({ ...label, offsetX: -measureWidth(font, label.text) / 2, offsetY }));
       return { runs, bounds: createSquare(Math.max(0, ...runs.map(({ x, y }) => Math.hypot(x, y)))) };
     }

@@ -46,8 +46,8 @@ export type TextLayout =
 export interface TextContent {
   kind: "text";
   fontName: string;
-  /** The font's em size. */
-  fontSize: number;
+  /** The height of a capital letter. The host scales every font to it. */
+  capHeight: number;
   layout: TextLayout;
 }
 

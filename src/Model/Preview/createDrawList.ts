@@ -7,8 +7,9 @@ import { LayerReader } from "./LayerReader";
 
 /** The largest face seen has 169. */
 const MAX_LAYER_COUNT = 600;
-/** How the host applies these has not been established. */
+/** How the host applies these has not been established. Values up to the tolerance have no visible effect. */
 const UNSUPPORTED_ATTRIBUTES = ["skew_x", "skew_y", "squarify"];
+const UNSUPPORTED_VALUE_TOLERANCE = 2;
 
 function isDisplayed(reader: LayerReader, isDim: boolean): boolean {
   return reader.getChoice("display", ["bd", "b", "d", "n"]).includes(isDim ? "d" : "b");
@@ -17,7 +18,9 @@ function isDisplayed(reader: LayerReader, isDim: boolean): boolean {
 function createItems(reader: LayerReader, isDim: boolean): DrawItem[] {
   const opacity = isDisplayed(reader, isDim) ? reader.getOpacity("opacity") : 0;
   if (opacity === 0) return [];
-  if (UNSUPPORTED_ATTRIBUTES.some((name) => reader.getNumber(name) !== 0)) reader.reportUnsupported();
+  if (UNSUPPORTED_ATTRIBUTES.some((name) => Math.abs(reader.getNumber(name)) > UNSUPPORTED_VALUE_TOLERANCE)) {
+    reader.reportUnsupported();
+  }
 
   const hasEffects = !isDim || reader.getRaw("effects_dim") === "y";
   const layerFields = {
