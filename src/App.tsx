@@ -6,7 +6,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/
 import { QueryClientProvider } from "@tanstack/react-query";
 import { useFonts } from "expo-font";
 import { useEffect, useState, type ReactElement } from "react";
-import { AppState, StyleSheet } from "react-native";
+import { Appearance, AppState, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { PaperProvider } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
@@ -16,7 +16,7 @@ import { useChosenTheme } from "./Components/theme";
 import { AppNavigator } from "./Screens/AppNavigator";
 import type { AppServices } from "./Services/AppServices";
 import { createAppStores, refreshStoredData, type AppStores } from "./State/createAppStores";
-import { AppStoresContext } from "./State/storeHooks";
+import { AppStoresContext, useOperation, useOverlay, useSettings } from "./State/storeHooks";
 
 const FONT_ASSETS = { Roboto_400Regular, Roboto_500Medium, Roboto_700Bold, ...MaterialCommunityIcons.font };
 
@@ -34,11 +34,22 @@ function useRefreshInForeground(stores: AppStores): void {
 
 function ThemedApp(): ReactElement {
   const theme = useChosenTheme();
+  const themeChoice = useSettings((settings) => settings.theme);
+  const hasDialog = useOverlay((state) => state.dialog !== null);
+  const hasOperationDialog = useOperation((state) => state.phase.name !== "idle");
+  // The navigation bar and the system's dialogs follow this, not the theme.
+  useEffect(() => Appearance.setColorScheme?.(themeChoice === "system" ? "unspecified" : themeChoice), [themeChoice]);
   const baseTheme = theme.dark ? DarkTheme : DefaultTheme;
   return (
     <NavigationContainer theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: theme.palette.page } }}>
       <PaperProvider theme={theme}>
-        <AppNavigator />
+        {/* Paper's dialogs hide the screen behind them from screen readers on iOS only. */}
+        <View
+          importantForAccessibility={hasDialog || hasOperationDialog ? "no-hide-descendants" : "auto"}
+          style={styles.root}
+        >
+          <AppNavigator />
+        </View>
         <Overlays />
       </PaperProvider>
     </NavigationContainer>

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from "react";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { useEffect, type ReactElement, type ReactNode } from "react";
+import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { Modal, Portal, Text } from "react-native-paper";
 import { AppButton, type ButtonAction } from "./AppButton";
 import { DIALOG_RADIUS, useAppTheme } from "./theme";
@@ -26,6 +26,8 @@ export function AppDialog({
   onDismiss,
 }: AppDialogProps): ReactElement {
   const { palette } = useAppTheme();
+  // KeyboardAvoidingView does not notice a keyboard that was open before it mounted.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={StyleSheet.absoluteFill}>

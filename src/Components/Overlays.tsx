@@ -27,7 +27,10 @@ function ToastView({ toast }: { toast: Toast }): ReactElement {
 
   const bottom = insets.bottom + PAGE_PADDING + (hasActionBar ? ACTION_BAR_HEIGHT : 0);
   return (
-    <Surface elevation={2} style={[styles.toast, { bottom, backgroundColor: palette.toast }]}>
+    <Surface
+      elevation={2}
+      style={[styles.toast, { bottom, left: insets.left, right: insets.right, backgroundColor: palette.toast }]}
+    >
       <Text variant="bodyMedium" style={[styles.message, { color: palette.onToast }]}>
         {toast.message}
       </Text>
@@ -66,8 +69,7 @@ export function Overlays(): ReactElement {
 const styles = StyleSheet.create({
   toast: {
     position: "absolute",
-    left: PAGE_PADDING,
-    right: PAGE_PADDING,
+    marginHorizontal: PAGE_PADDING,
     flexDirection: "row",
     alignItems: "center",
     paddingLeft: 16,

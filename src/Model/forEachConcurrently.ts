@@ -1,9 +1,8 @@
-/** How long work may hold the JavaScript thread before it lets rendering and touches through. */
-const TIME_SLICE_MS = 16;
+import { isTimeSliceOver, yieldThread } from "./timeSlice";
 
 /**
  * Calls `processItem` for each item, in order, with at most `concurrency` calls in flight. After a rejection it starts
- * no further call, waits for those in flight, and rejects with the first error.
+ * no further call, waits for those in flight, and rejects with the first error. It yields the thread between calls.
  */
 export async function forEachConcurrently<Item>(
   items: readonly Item[],
@@ -12,14 +11,6 @@ export async function forEachConcurrently<Item>(
 ): Promise<void> {
   const errors: unknown[] = [];
   let nextIndex = 0;
-  let sliceStartedAt = performance.now();
-  let pendingYield: Promise<void> | null = null;
-
-  async function yieldThread(): Promise<void> {
-    await new Promise((resolve) => setTimeout(resolve, 0));
-    sliceStartedAt = performance.now();
-    pendingYield = null;
-  }
 
   async function runWorker(): Promise<void> {
     while (nextIndex < items.length && errors.length === 0) {
@@ -29,7 +20,7 @@ export async function forEachConcurrently<Item>(
       } catch (error) {
         errors.push(error);
       }
-      if (performance.now() - sliceStartedAt > TIME_SLICE_MS) await (pendingYield ??= yieldThread());
+      if (isTimeSliceOver()) await yieldThread();
     }
   }
 

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useConnection } from "../State/storeHooks";
 import { BackupBrowserScreen } from "./Backups/BackupBrowserScreen";
 import { HistoryScreen } from "./History/HistoryScreen";
@@ -16,9 +17,10 @@ const Stack = createNativeStackNavigator<RouteParameters>();
 
 /** Until a host directory is configured and the host app is installed, Setup is the only screen. */
 export function AppNavigator(): ReactElement {
+  const { left, right } = useSafeAreaInsets();
   const isReady = useConnection((state) => state.workspace !== null && state.status !== "hostMissing");
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false, contentStyle: { paddingLeft: left, paddingRight: right } }}>
       {isReady && (
         <>
           <Stack.Screen name="Home" component={HomeScreen} />

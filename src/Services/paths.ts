@@ -1,3 +1,5 @@
+import { foldText } from "./foldText";
+
 export function joinPath(...segments: string[]): string {
   return segments.filter((segment) => segment !== "").join("/");
 }
@@ -25,7 +27,7 @@ export function getStem(path: string): string {
 
 /** The comparison key of a path. Android's shared storage ignores case, and macOS archives decompose accents. */
 export function getPathKey(path: string): string {
-  return path.normalize("NFC").toLowerCase();
+  return foldText(path);
 }
 
 /** Short enough that a temporary name derived from it stays under the 255-byte limit, at 3 bytes per character. */

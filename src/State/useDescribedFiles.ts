@@ -53,16 +53,13 @@ function useInstalledIds(files: ExternalWatchFile[], { detailsById, isComplete }
   const [installedIds, setInstalledIds] = useState(NO_IDS);
   useEffect(() => {
     if (!isComplete || !hasHostAccess) return undefined;
-    let isCurrent = true;
+    const abortController = new AbortController();
     const titledFiles = files.map((file) => ({ ...file, title: detailsById.get(file.id)?.title ?? "" }));
     // The marks are a hint. If they cannot be computed, Install still checks each file and reports the cause.
-    void workspace.mutex
-      .run(async () => (isCurrent ? findInstalledFileIds(workspace, titledFiles) : NO_IDS))
+    void findInstalledFileIds(workspace, titledFiles, abortController.signal)
       .catch(() => NO_IDS)
-      .then((ids) => isCurrent && setInstalledIds(ids));
-    return () => {
-      isCurrent = false;
-    };
+      .then((ids) => abortController.signal.aborted || setInstalledIds(ids));
+    return () => abortController.abort();
   }, [workspace, files, faces, detailsById, isComplete, hasHostAccess]);
   return installedIds;
 }

@@ -1,3 +1,4 @@
+import { isAscii } from "../../Services/foldText";
 import { getTagKey } from "../Format/title";
 import { findSimilarWidget, type WidgetTool } from "./similarWidgets";
 import type { WatchFace } from "./WatchFace";
@@ -20,10 +21,7 @@ const searchTextByFace = new WeakMap<WatchFace, string>();
 
 /** Ignores case and accents, so that "cafe" finds "Café". */
 function toSearchText(text: string): string {
-  return text
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .toLowerCase();
+  return (isAscii(text) ? text : text.normalize("NFD").replace(/[\u0300-\u036f]/g, "")).toLowerCase();
 }
 
 function getSearchText(face: WatchFace): string {

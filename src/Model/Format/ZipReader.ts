@@ -2,6 +2,7 @@ import CRC32 from "crc-32";
 import JSZip from "jszip";
 import { sumBy } from "../collections";
 import { UserError } from "../errors";
+import { collectZipStream } from "./collectZipStream";
 import { findEndRecord, parseDirectory, type ZipEntry } from "./zipDirectory";
 
 export const MAX_ARCHIVE_BYTES = 100 * 1024 * 1024;
@@ -52,21 +53,6 @@ function readCheckedDirectory(content: Uint8Array): ZipEntry[] {
   return entries;
 }
 
-/** Stops as soon as the output exceeds `maxByteCount`, so a false declared size cannot exhaust memory. */
-function extractBounded(zipObject: StreamableZipObject, maxByteCount: number): Promise<Uint8Array> {
-  return new Promise((resolve, reject) => {
-    const stream = zipObject.internalStream("uint8array");
-    let byteCount = 0;
-    stream.on("data", (chunk) => {
-      byteCount += chunk.length;
-      if (byteCount <= maxByteCount) return;
-      stream.pause();
-      reject(new RangeError(`Entry "${zipObject.name}" exceeds maxByteCount ${maxByteCount}`));
-    });
-    stream.accumulate().then(resolve, reject);
-  });
-}
-
 /** A zip in memory that is within the limits. Every method rejects with a UserError that names the cause. */
 export class ZipReader {
   private remainingByteCount: number;
@@ -100,8 +86,9 @@ export class ZipReader {
 
   /** Extracts an entry and checks its CRC. Each entry may be extracted once. */
   async extract(name: string): Promise<Uint8Array> {
-    const zipObject = this.objectsByName.get(name);
-    const content = zipObject && (await extractBounded(zipObject, this.remainingByteCount).catch(() => undefined));
+    const stream = this.objectsByName.get(name)?.internalStream("uint8array");
+    // The bound keeps a false declared size from exhausting memory.
+    const content = stream && (await collectZipStream(stream, this.remainingByteCount).catch(() => undefined));
     if (!content || !this.declaredChecksums.has(`${content.length}:${CRC32.buf(content)}`)) {
       throw new UserError(`The file is damaged: ${name} fails its checksum`);
     }

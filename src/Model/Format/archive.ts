@@ -3,6 +3,7 @@ import JSZip from "jszip";
 import { getDirectory, getExtension, getFileName, getPathKey } from "../../Services/paths";
 import { UserError } from "../errors";
 import { forEachConcurrently } from "../forEachConcurrently";
+import { collectZipStream } from "./collectZipStream";
 import { decodeDefinition, getTitle, type Definition } from "./definition";
 import {
   hasProtectedExtension,
@@ -128,5 +129,5 @@ export function writeArchive({ parts, resources }: WatchFiles): Promise<Uint8Arr
     if (content) zip.file(WATCH_PARTS[part].archivePath, content, { compression, createFolders: false });
   }
   for (const [path, content] of resources) zip.file(path, content, { createFolders: false });
-  return zip.generateAsync({ type: "uint8array" });
+  return collectZipStream(zip.generateInternalStream({ type: "uint8array" }));
 }

@@ -1,3 +1,5 @@
+import { foldText } from "../../Services/foldText";
+
 export interface ParsedTitle {
   /** The title without its tags. */
   name: string;
@@ -21,5 +23,5 @@ export function parseTitle(title: string): ParsedTitle {
 
 /** Tags with equal keys are the same tag. */
 export function getTagKey(tag: string): string {
-  return tag.normalize("NFC").toLowerCase();
+  return foldText(tag);
 }

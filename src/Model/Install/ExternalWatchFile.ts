@@ -86,13 +86,14 @@ export async function readExternalDetails(
 export async function findInstalledFileIds(
   workspace: Workspace,
   files: (ExternalWatchFile & Pick<ExternalWatchDetails, "title">)[],
+  signal?: AbortSignal,
 ): Promise<Set<string>> {
   const catalog = await ResourceCatalog.load(workspace);
   const matcher = new InstalledMatcher(workspace, catalog);
   const candidateCache = await FileFactCache.load<InstallCandidate | null>(workspace.database, "archiveContent");
   const installedIds = new Set<string>();
   await forEachConcurrently(files, 1, async (file) => {
-    if (!matcher.hasTitle(file.title)) return;
+    if (signal?.aborted || !matcher.hasTitle(file.title)) return;
     const candidate = await candidateCache.get(file.id, file.fingerprint, async () => {
       try {
         return await describeCandidate(workspace, await readArchive(await file.readContent()));
@@ -103,7 +104,8 @@ export async function findInstalledFileIds(
     });
     if (!candidate) return;
     const contentHash = await computeCandidateHash(workspace, catalog, candidate);
-    if (await matcher.isInstalled(candidate.title, contentHash)) installedIds.add(file.id);
+    const isInstalled = await workspace.mutex.run(() => matcher.isInstalled(candidate.title, contentHash));
+    if (isInstalled) installedIds.add(file.id);
   });
   return installedIds;
 }

@@ -75,7 +75,9 @@ async function prepareInstallChanges(workspace: Workspace, install: PlannedInsta
   for (const part of WATCH_PART_NAMES) {
     const path = getPartPath(watchId, part);
     const content = parts[part];
-    if (content) changesByPath.set(path, { area: "host", path, expectedHash: null, content, installedAt });
+    // The file time gives the same order to anything that sorts by it.
+    const times = part === "definition" ? { installedAt, modifiedAt: installedAt } : {};
+    if (content) changesByPath.set(path, { area: "host", path, expectedHash: null, content, ...times });
   }
   return [...changesByPath.values()];
 }

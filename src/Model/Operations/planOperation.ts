@@ -1,4 +1,5 @@
 import { isAccessLost } from "../../Services/StorageError";
+import { deletePartialBackup } from "../Backup/backupDirectory";
 import { scanCollection } from "../Collection/scanCollection";
 import { getDisplayName, type WatchFace } from "../Collection/WatchFace";
 import { describeError, SkipError, UserError } from "../errors";
@@ -16,6 +17,7 @@ const inspectedWorkspaces = new WeakSet<Workspace>();
 /** Repairs an interrupted operation, then brings the index up to date. */
 export function refreshCollection(workspace: Workspace): Promise<void> {
   return workspace.mutex.run(async () => {
+    await deletePartialBackup(workspace.documents);
     await recoverJournal(workspace);
     if (!inspectedWorkspaces.has(workspace)) await restoreStrandedDefinitions(workspace);
     inspectedWorkspaces.add(workspace);
