@@ -1,7 +1,15 @@
 /** Maps each command name to the model's planner. */
 import path from "node:path";
+import { BACKUPS_DIRECTORY } from "../../src/Model/Backup/backupDirectory";
+import { openBackup } from "../../src/Model/Backup/openBackup";
+import { planBackup } from "../../src/Model/Backup/planBackup";
+import { createBackupInstallPlanner } from "../../src/Model/Backup/planBackupInstall";
+import { planDuplicates } from "../../src/Model/Cleanup/planDuplicates";
+import { planMergeImages } from "../../src/Model/Cleanup/planMergeImages";
+import { planUnusedImages } from "../../src/Model/Cleanup/planUnusedImages";
 import { computeInstalledContentHash } from "../../src/Model/Collection/contentHash";
 import { ResourceCatalog } from "../../src/Model/Collection/ResourceCatalog";
+import { WIDGET_TOOLS } from "../../src/Model/Collection/similarWidgets";
 import { UserError } from "../../src/Model/errors";
 import { createFileInstallPlanner } from "../../src/Model/Install/planFileOperations";
 import { createFolderFile, FOLDER_DIRECTORIES, type FolderFile } from "../../src/Model/Install/watchFolders";
@@ -11,6 +19,10 @@ import type { OperationResult, Planner } from "../../src/Model/Operations/Operat
 import { createEditPlanner } from "../../src/Model/Operations/planEdit";
 import { planOperation } from "../../src/Model/Operations/planOperation";
 import { createUndoPlanner } from "../../src/Model/Operations/planUndo";
+import { planDelete } from "../../src/Model/Organize/planDelete";
+import { planExport } from "../../src/Model/Organize/planExport";
+import { planMoveToTop } from "../../src/Model/Organize/planMoveToTop";
+import { createTagPlanner } from "../../src/Model/Organize/planTags";
 import type { Workspace } from "../../src/Model/Workspace";
 import { NodeStorage } from "../node/NodeStorage";
 
@@ -38,12 +50,21 @@ async function listFaces({ workspace, ids }: Invocation): Promise<unknown[]> {
   return faces;
 }
 
-/** `fileArgument` is a path, or the name of a file in SD watches. */
-async function openWatchFile({ documents }: Workspace, fileArgument: string): Promise<FolderFile> {
+/** `fileArgument` is a path, or the name of a file in `appDirectory` of the data directory. */
+async function findParentStorage(
+  { documents }: Workspace,
+  appDirectory: string,
+  fileArgument: string,
+): Promise<NodeStorage> {
+  const appStorage = new NodeStorage(path.join(documents.location, appDirectory));
+  const isInAppDirectory = path.basename(fileArgument) === fileArgument && (await appStorage.stat(fileArgument));
+  return isInAppDirectory ? appStorage : new NodeStorage(path.dirname(fileArgument));
+}
+
+async function openWatchFile(workspace: Workspace, fileArgument: string): Promise<FolderFile> {
   const name = path.basename(fileArgument);
-  const givenDirectory = new NodeStorage(path.dirname(fileArgument));
-  const sdDirectory = new NodeStorage(path.join(documents.location, FOLDER_DIRECTORIES.sd));
-  const storage = name === fileArgument && (await sdDirectory.stat(name)) ? sdDirectory : givenDirectory;
+  const storage = await findParentStorage(workspace, FOLDER_DIRECTORIES.sd, fileArgument);
+  // A missing file fails when it is read, and is then reported like any other file that fails.
   const entry = (await storage.stat(name)) ?? { name, isDirectory: false, sizeBytes: 0, modifiedAt: 0 };
   return { ...createFolderFile(storage, { source: "sd", area: "documents", path: name }, entry), id: fileArgument };
 }
@@ -54,16 +75,48 @@ async function installFiles({ workspace, commandArguments }: Invocation): Promis
   return runPlanner(workspace, createFileInstallPlanner(files), commandArguments);
 }
 
+async function installBackup({ workspace, commandArguments: [fileArgument] }: Invocation): Promise<OperationResult> {
+  if (!fileArgument) throw new UserError("installBackup needs a file");
+  const storage = await findParentStorage(workspace, BACKUPS_DIRECTORY, fileArgument);
+  const { files } = await openBackup(storage, path.basename(fileArgument));
+  return runPlanner(
+    workspace,
+    createBackupInstallPlanner(files),
+    files.map((file) => file.id),
+  );
+}
+
 async function undoLastOperation({ workspace }: Invocation): Promise<OperationResult> {
   const entry = (await readHistory(workspace)).find(({ undoableCount }) => undoableCount > 0);
   if (!entry) throw new UserError("There is nothing to undo");
   return runPlanner(workspace, createUndoPlanner(entry.operationId), []);
 }
 
+function createWidgetPlanner([name]: string[]): Planner {
+  const widget = WIDGET_TOOLS.find((tool) => tool === name);
+  if (!widget) throw new UserError(`addWidget needs one of: ${WIDGET_TOOLS.join(", ")}`);
+  return createEditPlanner({ name: "addWidget", widget, temperatureUnit: "celsius", uses24HourClock: true });
+}
+
+function createCommand(createPlanner: (commandArguments: string[]) => Planner): Command {
+  return ({ workspace, ids, commandArguments }) => runPlanner(workspace, createPlanner(commandArguments), ids);
+}
+
 export const COMMANDS: Record<string, Command> = {
   list: listFaces,
   install: installFiles,
   undo: undoLastOperation,
-  addWidget: ({ workspace, ids }) =>
-    runPlanner(workspace, createEditPlanner({ name: "addWidget", widget: "stopwatch" }), ids),
+  addWidget: createCommand(createWidgetPlanner),
+  removeDim: createCommand(() => createEditPlanner({ name: "removeDim" })),
+  hideSeconds: createCommand(() => createEditPlanner({ name: "hideSeconds" })),
+  addTag: createCommand(([tag = ""]) => createTagPlanner({ addedTags: [tag] })),
+  removeTag: createCommand(([tag = ""]) => createTagPlanner({ removedTags: [tag] })),
+  moveToTop: createCommand(() => planMoveToTop),
+  delete: createCommand(() => planDelete),
+  export: createCommand(() => planExport),
+  deleteDuplicates: createCommand(() => planDuplicates),
+  deleteUnusedImages: createCommand(() => planUnusedImages),
+  mergeImages: createCommand(() => planMergeImages),
+  createBackup: createCommand(() => planBackup),
+  installBackup,
 };
