@@ -9,7 +9,7 @@ import { FaceEvaluator } from "../Model/Preview/FaceEvaluator";
 import type { WatchState } from "../Model/Preview/WatchState";
 import { FaceAssets } from "./FaceAssets";
 import { ItemPainter } from "./ItemPainter";
-import { FILTER_LINEAR, MIPMAP_LINEAR, runInScope, type SkiaApi } from "./skiaApi";
+import { FILTER_LINEAR, MIPMAP_NEAREST, runInScope, type SkiaApi } from "./skiaApi";
 
 /** What a drawn frame shows. It is exact if `issues` is empty. */
 export interface FrameReport {
@@ -97,7 +97,7 @@ export class FaceRenderer {
 
   private drawStoredPreview(canvas: SkCanvas, image: SkImage): void {
     const imageBounds = { x: 0, y: 0, width: image.width(), height: image.height() };
-    canvas.drawImageRectOptions(image, imageBounds, FACE_BOUNDS, FILTER_LINEAR, MIPMAP_LINEAR);
+    canvas.drawImageRectOptions(image, imageBounds, FACE_BOUNDS, FILTER_LINEAR, MIPMAP_NEAREST);
   }
 
   private drawItems(canvas: SkCanvas, items: DrawItem[]): void {

@@ -18,7 +18,7 @@ import {
   CLIP_INTERSECT,
   FILTER_LINEAR,
   JOIN_ROUND,
-  MIPMAP_LINEAR,
+  MIPMAP_NEAREST,
   STYLE_STROKE,
   TILE_CLAMP,
   TILE_DECAL,
@@ -89,7 +89,7 @@ export class ItemPainter {
     matrix.translate(bounds.x - crop.x * fullWidth, bounds.y - crop.y * fullHeight);
     matrix.scale(fullWidth / image.width(), fullHeight / image.height());
     const texture = this.scope.add(
-      image.makeShaderOptions(TILE_CLAMP, TILE_CLAMP, FILTER_LINEAR, MIPMAP_LINEAR, matrix),
+      image.makeShaderOptions(TILE_CLAMP, TILE_CLAMP, FILTER_LINEAR, MIPMAP_NEAREST, matrix),
     );
     return { bounds, texture, draw: (paint) => this.canvas.drawRect(bounds, paint) };
   }

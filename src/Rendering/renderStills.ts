@@ -2,7 +2,14 @@ import type { WatchFiles } from "../Model/Format/archive";
 import type { WatchState } from "../Model/Preview/WatchState";
 import { openImage } from "./FaceAssets";
 import { FaceRenderer } from "./FaceRenderer";
-import { encodeDrawing, FILTER_LINEAR, MIPMAP_LINEAR, runInScope, type ImageFormatName, type SkiaApi } from "./skiaApi";
+import {
+  encodeDrawing,
+  FILTER_LINEAR,
+  MIPMAP_NEAREST,
+  runInScope,
+  type ImageFormatName,
+  type SkiaApi,
+} from "./skiaApi";
 
 export interface StillOptions {
   state: WatchState;
@@ -37,7 +44,7 @@ export function shrinkImage(
     if (scale >= 1) return content;
     const target = { ...source, width: Math.ceil(source.width * scale), height: Math.ceil(source.height * scale) };
     return encodeDrawing(skia, { ...target, format }, (canvas) => {
-      canvas.drawImageRectOptions(image, source, target, FILTER_LINEAR, MIPMAP_LINEAR);
+      canvas.drawImageRectOptions(image, source, target, FILTER_LINEAR, MIPMAP_NEAREST);
     });
   });
 }
