@@ -31,7 +31,8 @@ function drawShape(skia: SkiaApi, canvas: SkCanvas, shape: Shape, scope: Disposa
   paint.setAntiAlias(true);
   if (typeof shape.paint === "string") paint.setColor(skia.Color(shape.paint));
   else paint.setShader(scope.add(createShader(skia, shape.paint)));
-  if (shape.blur) paint.setMaskFilter(scope.add(skia.MaskFilter.MakeBlur(BLUR_NORMAL, shape.blur, true)));
+  // The native mask filter has no dispose method, so it stays out of `scope`.
+  if (shape.blur) paint.setMaskFilter(skia.MaskFilter.MakeBlur(BLUR_NORMAL, shape.blur, true));
   if (shape.strokeWidth !== undefined) {
     paint.setStyle(STYLE_STROKE);
     paint.setStrokeWidth(shape.strokeWidth);

@@ -4,6 +4,7 @@ import {
   createVerticalGradient,
   paintDisc,
   paintLacquer,
+  paintRidge,
   paintSquareCase,
   paintStars,
   paintVignette,
@@ -98,14 +99,6 @@ export const POCKET_LCD: WatchDraft = {
     createText("{dsz}", 148, 58, bold(50, LCD_INK)),
   ],
 };
-
-function paintRidge(baseline: number, phase: number, color: string): Shape {
-  const points = range(65).map((step) => ({
-    x: step * 8 - 256,
-    y: baseline + 17 * cosDegrees(step * 9 + phase) + 7 * cosDegrees(step * 23 + phase * 3),
-  }));
-  return { path: `${createLinePath(points)}V256H-256Z`, paint: color };
-}
 
 export const SOLAR_ARC: WatchDraft = {
   title: "Solar Arc [daily]",

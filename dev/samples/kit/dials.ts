@@ -98,6 +98,15 @@ export function paintHobnail(pitch: number, rotation = 0): Shape[] {
   return engrave(paths, pitch * 0.14).map((shape) => ({ ...shape, rotation }));
 }
 
+/** A range of hills that fills the face below `baseline`. */
+export function paintRidge(baseline: number, phase: number, color: string): Shape {
+  const points = range(65).map((step) => ({
+    x: step * 8 - 256,
+    y: baseline + 17 * cosDegrees(step * 9 + phase) + 7 * cosDegrees(step * 23 + phase * 3),
+  }));
+  return { path: `${createLinePath(points)}V256H-256Z`, paint: color };
+}
+
 export function paintStars(count: number, height = 512): Shape[] {
   return range(count).map((index) => ({
     path: createCirclePath(0.4 + getNoise(index + 0.1) ** 8 * 1.5),

@@ -56,12 +56,12 @@ export const titleFormSchema = z.object({
 export type TitleForm = z.infer<typeof titleFormSchema>;
 
 const PHOTO_FILE_NAME = ".img0.jpg";
-const EDGE_WIDTH = 1.6;
+const EDGE_WIDTH = 1.2;
 
 export function getHandFinish(handColor: PhotoWatchDesign["handColor"]): HandFinish {
   const { color, edge } = HAND_COLORS[handColor];
-  const shadedFacet = mixColors(color, "#000000", 0.2);
-  return { litFacet: color, shadedFacet, inlay: mixColors(color, edge, 0.8), edge, edgeWidth: EDGE_WIDTH };
+  const shadedFacet = mixColors(color, "#000000", 0.25);
+  return { litFacet: color, shadedFacet, inlay: mixColors(color, "#ffffff", 0.85), edge, edgeWidth: EDGE_WIDTH };
 }
 
 function createHourMarks(color: string, margin: number): DraftLayer {
@@ -81,7 +81,7 @@ export function createPhotoWatch(
   const layers = [
     { attributes: createImageAttributes(FACE_SIZE, FACE_SIZE, { path: PHOTO_FILE_NAME, display: "b" }) },
     design.hasHourMarks ? [createHourMarks(edge, EDGE_WIDTH), createHourMarks(color, 0)] : [],
-    createTimeHandLayers({ style: design.handStyle, length: 208, width: 19, finish: getHandFinish(design.handColor) }),
+    createTimeHandLayers({ style: design.handStyle, length: 208, width: 22, finish: getHandFinish(design.handColor) }),
     createNeedleLayers({ length: 214, color, edge }, { rotation: "{drss}", display: "b" }),
   ];
   let imageCount = 0;
