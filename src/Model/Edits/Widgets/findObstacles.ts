@@ -32,7 +32,7 @@ function isReadable(layer: XmlElement): boolean {
 }
 
 /** One fixed glyph of an icon font that spans the dial, as a frame or a mask. */
-function isOrnament({ layer, minSide }: LayerExtent): boolean {
+export function isOrnament({ layer, minSide }: LayerExtent): boolean {
   return getAttribute(layer, "text").length === 1 && minSide >= MIN_BACKDROP_SIZE;
 }
 

@@ -5,6 +5,7 @@ import type { WidgetDesign } from "./widgetLayers";
 
 /** Each list is in order of preference, and includes the one before it. */
 export interface Positions {
+  first: Point[];
   classic: Point[];
   inner: Point[];
   all: Point[];
@@ -24,6 +25,8 @@ const CLEARANCE = 3;
 
 /** In order of preference. A small readout at a classic position looks better than a full-size one elsewhere. */
 const ATTEMPTS: Attempt[] = [
+  { scale: 1, positions: "first", avoidsDetails: true },
+  { scale: 0.84, positions: "first", avoidsDetails: true },
   { scale: 1, positions: "classic", avoidsDetails: true },
   { scale: 0.84, positions: "classic", avoidsDetails: true },
   { scale: 0.84, positions: "inner", avoidsDetails: true },

@@ -23,6 +23,7 @@ const OUTER_DISTANCES = [170, 195, 220, 270];
 function createPositions(classicAngles: number[], allAngles: number[] = completeAngles(classicAngles)): Positions {
   const inner = listDialPoints(allAngles, INNER_DISTANCES);
   return {
+    first: listDialPoints(classicAngles.slice(0, 1), INNER_DISTANCES),
     classic: listDialPoints(classicAngles, INNER_DISTANCES),
     inner,
     all: [...inner, ...listDialPoints(allAngles, OUTER_DISTANCES)],
