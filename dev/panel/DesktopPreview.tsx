@@ -27,7 +27,7 @@ export function DesktopPreview(): ReactElement {
       <iframe key={appUrl} ref={frameRef} title="Watchroll" src={appUrl} allow="clipboard-write" />
       <aside>
         <h1>Scenarios</h1>
-        <p>A change restarts the app with fresh sample data.</p>
+        <p>A change restarts the app.</p>
         {GROUPS.map((group) => (
           <fieldset key={group}>
             <legend>{group}</legend>

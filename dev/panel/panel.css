@@ -61,7 +61,7 @@
   display: flex;
   align-items: center;
   gap: 6px;
-  min-height: 28px;
+  min-height: 26px;
   white-space: nowrap;
 }
 

@@ -64,6 +64,8 @@ export const SCENES: Scene[] = [
   },
   {
     name: "setup-lost",
+    width: 360,
+    height: 720,
     scenarios: ["serverStopped"],
     async run(app, capture) {
       await app.waitForText("FTP required – not connected");
@@ -91,13 +93,18 @@ export const SCENES: Scene[] = [
       await app.tapButton("Cancel");
       await app.tapButton("About");
       await capture("3-about");
+      await app.tapButton("MIT License");
+      await capture("4-licenses");
+      await app.tapButton("Close");
       await app.tapButton("Back");
       await app.tapText("Black background");
-      await capture("4-black");
+      await capture("5-black");
     },
   },
   {
     name: "purchase-offer",
+    width: 360,
+    height: 720,
     async run(app, capture) {
       await app.startTool("Duplicates");
       await capture("1-requested");
