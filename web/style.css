@@ -32,7 +32,8 @@ body {
   color: var(--text);
   font:
     1rem/1.5 Roboto,
-    system-ui,
+    Helvetica,
+    Arial,
     sans-serif;
 }
 
@@ -44,8 +45,8 @@ h2 {
 
 h1 {
   margin: 4px 0 8px;
-  font-size: 1.75rem;
-  font-weight: 500;
+  font-size: 1.625rem;
+  font-weight: 600;
   line-height: 1.25;
 }
 

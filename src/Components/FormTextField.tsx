@@ -16,7 +16,7 @@ interface FormTextFieldProps<Values extends FieldValues, ParsedValues> extends I
   style?: StyleProp<ViewStyle>;
 }
 
-/** A text field of a react-hook-form form, with its label and its error. */
+/** A text field of a react-hook-form form, with its label and its error. It is filled, so it suits any surface. */
 export function FormTextField<Values extends FieldValues, ParsedValues = Values>({
   control,
   name,
@@ -34,8 +34,7 @@ export function FormTextField<Values extends FieldValues, ParsedValues = Values>
   return (
     <View style={style}>
       <TextInput
-        mode="outlined"
-        outlineStyle={styles.outline}
+        style={styles.input}
         {...inputProps}
         ref={ref}
         label={label}
@@ -60,6 +59,6 @@ export function FormTextField<Values extends FieldValues, ParsedValues = Values>
 }
 
 const styles = StyleSheet.create({
-  outline: { borderRadius: CARD_RADIUS },
+  input: { borderTopLeftRadius: CARD_RADIUS, borderTopRightRadius: CARD_RADIUS },
   message: { paddingHorizontal: 16, paddingTop: 4 },
 });

@@ -8,12 +8,17 @@ export function PageFooter({ children }: { children: ReactNode }): ReactElement 
   const { palette } = useAppTheme();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.footer, { backgroundColor: palette.header, paddingBottom: insets.bottom + PAGE_PADDING }]}>
+    <View
+      style={[
+        styles.footer,
+        { backgroundColor: palette.header, borderColor: palette.divider, paddingBottom: insets.bottom + PAGE_PADDING },
+      ]}
+    >
       {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: { gap: 8, padding: PAGE_PADDING },
+  footer: { gap: 8, padding: PAGE_PADDING, borderTopWidth: StyleSheet.hairlineWidth },
 });

@@ -39,15 +39,15 @@ export const accessRequestSchema = z.discriminatedUnion("mode", [
     host: z
       .string()
       .trim()
-      .pipe(z.union([z.hostname(), z.ipv6()], "Enter an address such as 127.0.0.1"))
-      .transform((host) => host.toLowerCase()),
+      .toLowerCase()
+      .refine((host) => z.hostname().or(z.ipv6()).safeParse(host).success, "Enter an address such as 127.0.0.1"),
     port: z
       .string()
       .trim()
       .regex(/^\d+$/, PORT_MESSAGE)
       .transform(Number)
       .refine((port) => port >= 1 && port <= 65535, PORT_MESSAGE),
-    user: singleLineSchema.trim().min(1, "Enter the server's user name"),
+    user: singleLineSchema.trim().min(1, "Enter the server's username"),
     password: singleLineSchema,
     basePath: pathSchema,
   }),

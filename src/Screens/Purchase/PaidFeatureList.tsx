@@ -10,8 +10,8 @@ import { PAID_FEATURES, type PaidFeature } from "../../Model/paidFeatures";
 const FEATURE_ICONS: Record<PaidFeature, IconName> = {
   unusedImages: "image-off-outline",
   duplicates: "content-duplicate",
-  backups: "archive-outline",
-  photoWatch: "image-plus",
+  backups: "archive-arrow-down-outline",
+  photoWatch: "image-plus-outline",
   popularPosts: "fire",
 };
 
@@ -30,6 +30,7 @@ export function PaidFeatureList({ requestedFeature, isOwned }: PaidFeatureListPr
         <View
           key={feature}
           accessible
+          role="listitem"
           aria-selected={feature === requestedFeature}
           style={[styles.row, feature === requestedFeature && { backgroundColor: palette.primaryContainer }]}
         >

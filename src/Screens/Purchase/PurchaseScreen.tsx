@@ -13,7 +13,9 @@ import { useEntitlement } from "../../State/storeHooks";
 import type { ScreenProps } from "../routes";
 import { PaidFeatureList } from "./PaidFeatureList";
 
-const NOTICES: Record<Exclude<BillingStatus, "owned">, { icon: IconName; text: string }> = {
+type NoticeStatus = Exclude<BillingStatus, "owned">;
+
+const NOTICES: Record<NoticeStatus, { icon: IconName; text: string }> = {
   notOwned: { icon: "magnify-close", text: "No earlier purchase was found for this store account." },
   pending: { icon: "timer-sand", text: "Your payment is pending. Premium unlocks once the store confirms it." },
   refused: { icon: "credit-card-off-outline", text: "The purchase was cancelled or declined. You can try again." },
@@ -21,15 +23,22 @@ const NOTICES: Record<Exclude<BillingStatus, "owned">, { icon: IconName; text: s
   offline: { icon: "wifi-off", text: "You're offline. Connect to the internet to buy or restore premium." },
 };
 
+/** `latestStatus` may come from a background check; `buttonStatus` answered the last press of Buy or Restore. */
+function getNoticeStatus(latestStatus: BillingStatus | null, buttonStatus?: BillingStatus): NoticeStatus | null {
+  if (latestStatus === "owned") return null;
+  if (latestStatus !== "notOwned") return latestStatus;
+  // That premium is not owned is news only to a user who pressed a button.
+  return buttonStatus === "notOwned" || buttonStatus === "refused" ? buttonStatus : null;
+}
+
 function PurchaseControls(): ReactElement {
   const { billingStatus, buy, restore } = useEntitlement((state) => state);
   const request = useMutation({ mutationFn: (action: "buy" | "restore") => (action === "buy" ? buy() : restore()) });
-  // Not owning premium is news only as the answer to a button, and the answer outlasts the next background check.
-  const status = billingStatus === "notOwned" ? request.data : billingStatus;
+  const status = getNoticeStatus(billingStatus, request.data);
   const runningAction = request.isPending ? request.variables : null;
   return (
     <>
-      <View aria-live="polite">{status && status !== "owned" && <Notice {...NOTICES[status]} />}</View>
+      <View aria-live="polite">{status && <Notice {...NOTICES[status]} />}</View>
       <View style={styles.buttons}>
         <AppButton
           mode="outlined"

@@ -30,7 +30,11 @@ function FilesSection({ navigation }: SectionProps): ReactElement {
         description={settings && !isLost ? describeAccess(settings) : "Not connected"}
         onPress={() => navigation.navigate("Setup")}
       />
-      <SettingsRow icon="micro-sd" title="Storage location" description={documents.location} />
+      <SettingsRow
+        icon="micro-sd"
+        title="Storage location"
+        description={`Backups and SD watches are in ${documents.location}`}
+      />
       <SettingsRow
         icon="history"
         title="Undo data"
