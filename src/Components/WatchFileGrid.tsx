@@ -7,8 +7,8 @@ import { parseTitle } from "../Model/Format/title";
 import { formatSize } from "../Model/formatText";
 import { getFallbackTitle } from "../Model/Install/ExternalWatchFile";
 import type { SelectionStore } from "../State/selectionStore";
-import { useServices } from "../State/storeHooks";
 import type { GridFile } from "../State/useDescribedFiles";
+import { useArchiveThumbnail } from "../State/useThumbnail";
 import { AppIcon } from "./AppIcon";
 import { Card } from "./Card";
 import { FLOATING_BUTTON_CLEARANCE } from "./FloatingButton";
@@ -45,14 +45,14 @@ function FileStatus({ file }: { file: GridFile }): ReactElement {
 
 function FileCard(props: { file: GridFile; selection: SelectionStore; pictureSize: number }): ReactElement {
   const { file, selection, pictureSize } = props;
-  const { cache } = useServices();
+  const uri = useArchiveThumbnail(file);
   const { order, cardProps } = useSelectable(selection, file.id);
   const { details } = file;
   const title = parseTitle(details?.title ?? "").name || getFallbackTitle(file);
   return (
     <Card {...cardProps} containerStyle={styles.cell} style={styles.card}>
       <WatchPicture
-        uri={details?.thumbnailPath ? cache.getUri(details.thumbnailPath) : null}
+        uri={uri}
         size={pictureSize}
         isSquare={details?.isSquare}
         placeholderIcon={details?.invalidCause ? "file-alert-outline" : "watch"}

@@ -2,6 +2,7 @@ import { getTitle } from "../Format/definition";
 import { isSquareFace, type WatchSource } from "../Format/layers";
 import { isProtectedDefinition } from "../Format/protection";
 import { findReferences } from "../Format/references";
+import { ScriptDataFlow } from "../Format/ScriptDataFlow";
 import { parseTitle } from "../Format/title";
 import { detectDimState } from "./detectDimState";
 import { detectWidgets } from "./detectWidgets";
@@ -17,7 +18,8 @@ export function describeWatch(watch: WatchSource): WatchDescription {
   const { definition } = watch;
   const title = getTitle(definition);
   const references = findReferences(watch);
-  const widgetEvidence = detectWidgets(watch);
+  const dataFlow = new ScriptDataFlow(watch);
+  const widgetEvidence = detectWidgets(watch, dataFlow);
   return {
     title,
     ...parseTitle(title),
@@ -30,7 +32,7 @@ export function describeWatch(watch: WatchSource): WatchDescription {
     scriptRefs: references.scriptNames,
     widgets: WIDGET_KINDS.filter((kind) => widgetEvidence[kind] !== undefined),
     widgetEvidence,
-    ...detectDimState(watch),
+    ...detectDimState(watch, dataFlow),
     hasStopwatch: widgetEvidence.stopwatch !== undefined,
     hasDate: widgetEvidence.date !== undefined,
   };

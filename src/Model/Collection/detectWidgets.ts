@@ -16,7 +16,14 @@ import {
   WEEKDAY_TAGS,
 } from "../Format/dataTags";
 import { getAttribute, getNumber, type XmlElement } from "../Format/definition";
-import { canShow, getTapAction, getTapScript, type WatchSource } from "../Format/layers";
+import {
+  canShow,
+  getTapAction,
+  getTapScript,
+  MAY_BE_DYNAMIC,
+  NON_VISUAL_ATTRIBUTES,
+  type WatchSource,
+} from "../Format/layers";
 import { removeComments } from "../Format/lua";
 import { ASSIGNED_BY_TAP, ScriptDataFlow } from "../Format/ScriptDataFlow";
 import type { WidgetEvidence } from "./WatchFace";
@@ -24,9 +31,7 @@ import type { WidgetEvidence } from "./WatchFace";
 /** Attributes whose value the wearer reads: text, a hand or wheel, a sprite cell, a sliding strip. */
 const READOUT_ATTRIBUTES = ["text", "rotation", "cond_value", "x", "y"];
 const GAUGE_ATTRIBUTE = /^(u_\d|width|height)$/;
-const NON_VISUAL_ATTRIBUTES = ["name", "tap_action", "path", "font"];
 const LIGHT_TOGGLE_ATTRIBUTES = ["opacity", "x", "y"];
-const MAY_BE_DYNAMIC = /[{(]|var_|tweens\./;
 const STOPWATCH_ACTION = new RegExp(String.raw`\b(${STOPWATCH_TOGGLE_ACTION}|${STOPWATCH_RESET_ACTION})\b`);
 const TORCH_APP_ACTION = /^[wm]_app:.*(torch|flashlight)/is;
 

@@ -1,4 +1,5 @@
 import { getPathKey } from "../../Services/paths";
+import { isAccessLost } from "../../Services/StorageError";
 import { UserError } from "../errors";
 import { forEachConcurrently } from "../forEachConcurrently";
 import { hasProtectedExtension, WATCH_PARTS, WATCHES_DIRECTORY } from "../Format/hostLayout";
@@ -13,6 +14,14 @@ export interface ResourceUsage {
   usedBy: ReadonlyMap<string, string[]>;
 }
 
+export async function assertListingComplete({ host }: Workspace, directory: string): Promise<void> {
+  await host.verifyListing(directory).catch((error: unknown) => {
+    if (isAccessLost(error)) throw error;
+    const name = directory || "host app";
+    throw new UserError(`The ${name} folder can't be listed in full. The file manager may be hiding some files.`);
+  });
+}
+
 /**
  * Finds which faces use which resources, for a caller that deletes the unused ones. Rejects with a UserError unless
  * every definition and script is accounted for: absence needs proof.
@@ -24,9 +33,9 @@ export async function readResourceUsage(workspace: Workspace): Promise<ResourceU
   const rootEntries = await workspace.host.list("");
   for (const directory of [WATCHES_DIRECTORY, WATCH_PARTS.script.directory]) {
     if (rootEntries.some((entry) => getPathKey(entry.name) === directory))
-      await workspace.host.verifyListing(directory);
+      await assertListingComplete(workspace, directory);
   }
-  if (rootEntries.length === 0) await workspace.host.verifyListing("");
+  if (rootEntries.length === 0) await assertListingComplete(workspace, "");
   await scanCollection(workspace, { isStrict: true });
   const faces = workspace.index.getFaces();
   const unreadableFace = faces.find((face) => face.unreadableCause !== null && !face.protected);

@@ -5,6 +5,10 @@ import type { Attributes } from "./splices";
 /** A face is this many units wide and high, with the origin at the centre and y pointing down. */
 export const FACE_SIZE = 512;
 
+/** Matches any source text that can hold a data tag, a call or a script variable. */
+export const MAY_BE_DYNAMIC = /[{(]|var_|tweens\./;
+export const NON_VISUAL_ATTRIBUTES = ["name", "tap_action", "path", "font"];
+
 /** A parsed definition with its Lua script, which is "" if the face has none. */
 export interface WatchSource {
   definition: Definition;

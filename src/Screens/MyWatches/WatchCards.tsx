@@ -4,7 +4,6 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { AppIcon } from "../../Components/AppIcon";
 import { Card } from "../../Components/Card";
-import { Notice } from "../../Components/Notice";
 import { OrderBadge } from "../../Components/Selection/OrderBadge";
 import { useSelectable } from "../../Components/Selection/useSelectable";
 import { TagPills } from "../../Components/TagPills";
@@ -16,8 +15,8 @@ import { WatchTitle } from "../../Components/WatchTitle";
 import { getListedWidgets, WIDGET_PRESENTATIONS } from "../../Components/widgetPresentation";
 import { getDisplayName, type WatchFace } from "../../Model/Collection/WatchFace";
 import { formatDay, formatDayAndTime } from "../../Model/formatText";
-import { useAppStores, useHasHostAccess, useOperation, useServices } from "../../State/storeHooks";
-import { createReapplyRequest } from "../Tools/editRequests";
+import { useAppStores, useServices } from "../../State/storeHooks";
+import { OverwrittenNotice } from "../Tools/OverwrittenNotice";
 
 interface WatchCardProps {
   face: WatchFace;
@@ -54,17 +53,6 @@ function StatusLine({ face }: { face: WatchFace }): ReactElement {
   );
 }
 
-function OverwrittenNotice({ watchId }: { watchId: string }): ReactElement {
-  const start = useOperation((state) => state.start);
-  const isDisabled = !useHasHostAccess();
-  const action = { label: "Apply again", isDisabled, onPress: () => start(createReapplyRequest([watchId])) };
-  return (
-    <View style={styles.notice}>
-      <Notice icon="backup-restore" text="The host app overwrote your edit" action={action} />
-    </View>
-  );
-}
-
 export function WatchRow({ face, isOverwritten }: WatchCardProps): ReactElement {
   const { order, cardProps } = useWatchCard(face);
   return (
@@ -80,7 +68,11 @@ export function WatchRow({ face, isOverwritten }: WatchCardProps): ReactElement 
           <StatusLine face={face} />
         </View>
       </Card>
-      {isOverwritten && <OverwrittenNotice watchId={face.id} />}
+      {isOverwritten && (
+        <View style={styles.notice}>
+          <OverwrittenNotice watchId={face.id} />
+        </View>
+      )}
     </>
   );
 }
