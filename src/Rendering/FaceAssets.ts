@@ -99,7 +99,7 @@ export class FaceAssets {
     const measured = this.findTypeface(fontName) ?? this.openTypeface(this.defaultFont);
     if (!measured) throw new Error("defaultFont is not a font file");
     const font = this.skia.Font(measured.typeface, capHeight / measured.capHeightPerEm);
-    font.setSubpixel(true);
+    // setSubpixel is left out: the native binding throws on its boolean argument.
     font.setLinearMetrics(true);
     font.setHinting(HINTING_NONE);
     return font;

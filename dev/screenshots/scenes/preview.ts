@@ -20,6 +20,9 @@ async function addUnusualFaces({ page }: AppPage): Promise<void> {
       createDefinitionSource({ title: "Glucose", layers: [...layers, ...HAND_LAYERS] }),
     );
     zip.file("host/watches/u102.xml", createDefinitionSource({ title: "Half Copied" }).slice(0, 200));
+    // The newest date in the bundle becomes the present.
+    const date = zip.file("host/watches/u18.xml")?.date;
+    for (const file of zip.file(/u10[12]|frame/)) file.date = date ?? file.date;
     await route.fulfill({ body: await zip.generateAsync({ type: "nodebuffer" }) });
   });
   await page.reload();
@@ -52,9 +55,9 @@ export const SCENES: Scene[] = [
       await app.tapText("Bright");
       await app.tapButton("Add a widget");
       await capture("add");
-      await app.tapButton("Batteries");
+      await app.tapButton("Temperature");
       await app.tapButton("Update 1");
-      await app.waitForText("Phone battery");
+      await app.waitForText("1 updated");
       await waitForDrawing(app, "Preview in bright mode");
       await capture("edited");
       await app.tapButton("Back");
@@ -93,6 +96,19 @@ export const SCENES: Scene[] = [
       await app.waitForText("FTP required – not connected");
       await app.tapText("Blue Diver");
       await capture("cached");
+    },
+  },
+  {
+    name: "detail-narrow",
+    width: 360,
+    height: 640,
+    async run(app, capture) {
+      await openDetail(app, "Gallery White");
+      await capture("bright");
+      await app.tapButton("Add a widget");
+      await app.tapButton("Stopwatch");
+      await waitForDrawing(app, "The watch after the change");
+      await capture("comparison");
     },
   },
   {

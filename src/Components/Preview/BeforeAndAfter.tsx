@@ -21,8 +21,8 @@ export type PlannedEdit = NonNullable<PlannedItem["edit"]>;
 
 const ARROW_WIDTH = 28;
 const MAX_PICTURE_SIZE = 180;
-/** Far enough in for the minute hand to have left 12 o'clock. */
-const STOPWATCH_START_MS = (7 * 60 + 18) * 1000;
+/** Puts the minute and second hands beside the usual Start and Reset zones. */
+const STOPWATCH_START_MS = (14 * 60 + 41) * 1000;
 
 function replaceDefinition(files: WatchFiles, source: string): WatchFiles {
   return { ...files, parts: { ...files.parts, definition: encodeText(source) } };

@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     borderStyle: "dashed",
     borderWidth: 1,
     borderRadius: 5,
-    opacity: 0.85,
+    opacity: 0.75,
   },
   label: { width: LABEL_WIDTH, textAlign: "center", fontSize: 10, color: LINE_COLOR },
 });

@@ -20,6 +20,7 @@ import type { WatchState } from "./WatchState";
 export type EvaluationIssue = "script" | "expression" | "liveData";
 
 const MAX_ATTRIBUTE_STEPS = 10_000;
+/** For all attributes together. Parsing costs one step a character. */
 const MAX_STEPS_PER_STATE = 200_000;
 const MAX_CACHED_EXPRESSIONS = 2000;
 const DATA_TAG = new RegExp(DATA_TAG_PATTERN, "g");
@@ -101,6 +102,7 @@ export class FaceEvaluator {
     const text = source.replace(DATA_TAG, (_, tag: string) => String(this.readTag(tag.toLowerCase())));
     // A number stays text, so that {dmz} keeps its leading zero.
     if (text.trim() === "" || PLAIN_WORD.test(text) || convertToNumber(text) !== undefined) return text;
+    if (!parsedExpressions.has(text)) this.remainingSteps -= text.length;
     const chunk = parseCached(text);
     if (!chunk) return text;
 

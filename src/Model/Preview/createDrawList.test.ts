@@ -105,3 +105,8 @@ test.each([
 test("a hidden layer raises no issue", () => {
   expect(drawLayers([createBaseLayer("chart", { opacity: "var_unset and 100 or -1" })]).issues).toEqual([]);
 });
+
+test("stops early on a face that is too complex for one frame", () => {
+  const { items, issues } = drawLayers(Array(1000).fill(createBaseLayer("markers", { m_count: 700 })));
+  expect([items.length < 10, issues]).toEqual([true, ["unsupported"]]);
+});

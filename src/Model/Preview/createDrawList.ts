@@ -5,8 +5,9 @@ import { readLayerParts } from "./layerContent";
 import { readOutline, readShader, readShadow } from "./layerEffects";
 import { LayerReader } from "./LayerReader";
 
-/** The largest face seen has 169. */
-const MAX_LAYER_COUNT = 600;
+/** Bounds the work for one frame, in marks and glyphs. It allows about 600 layers; the largest face seen has 169. */
+const MAX_FRAME_COST = 6000;
+const LAYER_COST = 8;
 /** How the host applies these has not been established. Values up to the tolerance have no visible effect. */
 const UNSUPPORTED_ATTRIBUTES = ["skew_x", "skew_y", "squarify"];
 const UNSUPPORTED_VALUE_TOLERANCE = 2;
@@ -38,6 +39,12 @@ function createItems(reader: LayerReader, isDim: boolean): DrawItem[] {
   return readLayerParts(reader).map((part) => ({ ...layerFields, ...part }));
 }
 
+function countPrimitives({ content }: DrawItem): number {
+  if (content.kind === "path") return content.path.split("Z").length;
+  if (content.kind === "image") return 1;
+  return content.layout.kind === "labels" ? content.layout.labels.length : content.layout.text.length;
+}
+
 /** Evaluates `layers` in the evaluator's current state. */
 export function createDrawList(
   definition: Definition,
@@ -45,12 +52,19 @@ export function createDrawList(
   layers: XmlElement[] = definition.layers,
 ): DrawList {
   const issues = new Set<PreviewIssue>();
-  if (layers.length > MAX_LAYER_COUNT || definition.elements.length > definition.layers.length + 1) {
-    issues.add("unsupported");
-  }
+  const hasUnknownElements = definition.elements.length > definition.layers.length + 1;
+  if (hasUnknownElements) issues.add("unsupported");
   const backgroundColor = new LayerReader(definition.root, evaluator, issues).getColor("bg_color", "#000000");
-  const items = layers
-    .slice(0, MAX_LAYER_COUNT)
-    .flatMap((layer) => createItems(new LayerReader(layer, evaluator, issues), evaluator.isDim));
+  const items: DrawItem[] = [];
+  let cost = 0;
+  for (const layer of layers) {
+    const layerItems = createItems(new LayerReader(layer, evaluator, issues), evaluator.isDim);
+    cost += layerItems.reduce((sum, item) => sum + countPrimitives(item), LAYER_COST);
+    if (cost > MAX_FRAME_COST) {
+      issues.add("unsupported");
+      break;
+    }
+    items.push(...layerItems);
+  }
   return { backgroundColor, items, issues: [...new Set([...evaluator.issues, ...issues])] };
 }

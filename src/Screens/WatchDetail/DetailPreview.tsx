@@ -4,7 +4,6 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { SegmentedButtons } from "react-native-paper";
 import { Notice } from "../../Components/Notice";
 import { WatchPreview } from "../../Components/Preview/WatchPreview";
-import { MIN_TOUCH_SIZE } from "../../Components/theme";
 import { SecondaryText } from "../../Components/Typography";
 import { WatchThumbnail } from "../../Components/WatchPicture";
 import type { WatchFace } from "../../Model/Collection/WatchFace";
@@ -27,7 +26,7 @@ export function DetailPreview({ face }: { face: WatchFace }): ReactElement {
   const size = Math.min(Math.round(width * PREVIEW_WIDTH_FRACTION), MAX_PREVIEW_SIZE);
   const thumbnail = <WatchThumbnail face={face} size={size} />;
   const hasModes = face.protected ? face.parts.includes("dimPreview") : face.unreadableCause === null;
-  const buttonProps = { disabled: !files, style: styles.modeButton };
+  const buttonProps = { disabled: !files, labelStyle: styles.modeLabel };
   return (
     <>
       <View style={styles.container}>
@@ -55,7 +54,11 @@ export function DetailPreview({ face }: { face: WatchFace }): ReactElement {
             style={styles.modeSwitch}
           />
         )}
-        {files && caveat && <SecondaryText style={styles.caveat}>{caveat}</SecondaryText>}
+        {files && caveat && (
+          <SecondaryText variant="bodySmall" style={styles.caveat}>
+            {caveat}
+          </SecondaryText>
+        )}
       </View>
       {error && hasHostAccess && (
         <Notice
@@ -71,6 +74,7 @@ export function DetailPreview({ face }: { face: WatchFace }): ReactElement {
 const styles = StyleSheet.create({
   container: { alignItems: "center", gap: 16, paddingTop: 12, paddingBottom: 4 },
   modeSwitch: { width: 240 },
-  modeButton: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
-  caveat: { textAlign: "center", paddingHorizontal: 24 },
+  // Paper's segments are 38 dp high, and only the label can make their touch target grow to 48.
+  modeLabel: { paddingVertical: 5 },
+  caveat: { textAlign: "center", fontSize: 13 },
 });

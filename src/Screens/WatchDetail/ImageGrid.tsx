@@ -58,6 +58,6 @@ const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -4 },
   cell: { width: "25%", gap: 4, padding: 4 },
   tile: { aspectRatio: 1, alignItems: "center", justifyContent: "center", borderRadius: CARD_RADIUS },
-  image: { width: "84%", height: "84%" },
+  image: { width: "100%", height: "100%", borderRadius: CARD_RADIUS },
   size: { textAlign: "center" },
 });

@@ -19,15 +19,19 @@ export function WatchDetailScreen({ route, navigation }: ScreenProps<"WatchDetai
         <StateMessage
           icon="delete-outline"
           title="This watch is no longer installed"
-          description="If you deleted it here, History can bring it back."
+          description="History can undo a delete."
           action={{ label: "Back to My Watches", onPress: () => navigation.goBack() }}
           secondaryAction={{ label: "Open History", onPress: () => navigation.navigate("History") }}
         />
       </Page>
     );
   }
+  const actions = DETAIL_TOOLS.map(getToolAction).map((action) => ({
+    ...action,
+    isDisabled: action.isDisabled || face.protected,
+  }));
   return (
-    <Page title={getDisplayName(face)} actions={DETAIL_TOOLS.map(getToolAction)}>
+    <Page title={getDisplayName(face)} actions={actions}>
       <WatchDetails face={face} />
     </Page>
   );
