@@ -21,4 +21,15 @@ export const SCENES: Scene[] = [
       }
     },
   },
+  {
+    name: "date-options-narrow",
+    width: 360,
+    height: 640,
+    async run(app, capture) {
+      await app.selectWatches("Field Officer");
+      await app.startTool("Date");
+      await app.waitForText("Date options");
+      await capture("default");
+    },
+  },
 ];

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { AppDialog } from "../../Components/AppDialog";
-import { useAppTheme } from "../../Components/theme";
+import { CARD_RADIUS, useAppTheme } from "../../Components/theme";
 import { SecondaryText } from "../../Components/Typography";
 import { WIDGET_PRESENTATIONS } from "../../Components/widgetPresentation";
 import { useOverlay } from "../../State/storeHooks";
@@ -27,6 +27,7 @@ function DateWindow({ widget }: { widget: DateWidget }): ReactElement {
 }
 
 export function DateOptionsDialog({ onChoose }: { onChoose(widget: DateWidget): void }): ReactElement {
+  const { palette } = useAppTheme();
   const hideDialog = useOverlay((state) => state.hideDialog);
   const [chosenWidget, setChosenWidget] = useState<DateWidget>("date");
   const submitChoice = (): void => {
@@ -40,7 +41,7 @@ export function DateOptionsDialog({ onChoose }: { onChoose(widget: DateWidget): 
       primaryAction={{ label: "Continue", onPress: submitChoice }}
       onDismiss={hideDialog}
     >
-      <View role="radiogroup" style={styles.options}>
+      <View role="radiogroup" style={[styles.options, { backgroundColor: palette.page }]}>
         {(["date", "dayDate"] as const).map((widget) => (
           <OptionTile
             key={widget}
@@ -58,7 +59,7 @@ export function DateOptionsDialog({ onChoose }: { onChoose(widget: DateWidget): 
 }
 
 const styles = StyleSheet.create({
-  options: { flexDirection: "row", gap: 8 },
+  options: { flexDirection: "row", gap: 4, padding: 4, borderRadius: CARD_RADIUS + 4 },
   window: {
     marginTop: 16,
     marginBottom: 8,
