@@ -3,6 +3,7 @@ import type { WatchDraft } from "../../src/Model/PhotoWatch/assembleWatch";
 import { PANDA_CHRONO, RACING_GREEN } from "./faces/chronographs";
 import * as digital from "./faces/digitalFaces";
 import * as dress from "./faces/dressFaces";
+import { COPPER_DECO, PRIMARY_SHAPES } from "./faces/graphicFaces";
 import * as tool from "./faces/toolFaces";
 
 export interface Sample {
@@ -49,7 +50,7 @@ export const ARCHIVED_SAMPLES: Record<string, Sample[]> = {
   "documents/SD watches": [
     { face: dress.OXBLOOD, ageInDays: 0 },
     { face: tool.ARCTIC_PILOT, ageInDays: 1 },
-    { face: dress.COPPER_DECO, ageInDays: 2 },
+    { face: COPPER_DECO, ageInDays: 2 },
     { face: tool.BLUE_DIVER, ageInDays: 7 },
     { face: digital.THREE_RINGS, ageInDays: 12 },
     { face: tool.GLACIER_HOBNAIL, ageInDays: 20 },
@@ -58,7 +59,7 @@ export const ARCHIVED_SAMPLES: Record<string, Sample[]> = {
   ],
   "documents/Downloaded": [{ face: tool.SAND_DUNE, ageInDays: 2 }],
   downloads: [
-    { face: dress.PRIMARY_SHAPES, ageInDays: 5 },
+    { face: PRIMARY_SHAPES, ageInDays: 5 },
     { face: dress.SLATE_ROMAN, ageInDays: 16 },
   ],
 };
@@ -71,6 +72,6 @@ export const SAMPLE_POSTS: { face: WatchDraft; daysAgo: number | null }[] = [
   { face: dress.VIOLET_HOUR, daysAgo: 3 },
   { face: digital.TOPO_TRAIL, daysAgo: null },
   { face: dress.CHAMPAGNE, daysAgo: null },
-  { face: dress.PRIMARY_SHAPES, daysAgo: null },
+  { face: PRIMARY_SHAPES, daysAgo: null },
   { face: tool.GLACIER_HOBNAIL, daysAgo: null },
 ];

@@ -42,7 +42,7 @@ export const NIGHT_RUNNER: WatchDraft = {
         paintDisc("#000000"),
         paintTicks({ count: 60, radius: 250, length: 10, width: 3, color: "#5c6b66" }),
       ]),
-      ...createGauge(232, 16, "#35f0a4", "{drss}/360"),
+      ...createGauge(232, 16, "#35f0a4", "{drss}"),
       createShape("Square", 290, "#26332f", { y: 48, height: 2 }),
       ...createReadout("WATCH", "{blp}", -96, "#35f0a4"),
       ...createReadout("PHONE", "{pblp}", 96, "#54c8ff"),
@@ -55,9 +55,9 @@ export const NIGHT_RUNNER: WatchDraft = {
 export const THREE_RINGS: WatchDraft = {
   title: "Three Rings",
   layers: [
-    createGauge(248, 26, "#ff9f1c", "{drss}/360"),
-    createGauge(216, 26, "#ff4f81", "{drm}/360"),
-    createGauge(184, 26, "#8f7bff", "{drh}/360"),
+    createGauge(248, 26, "#ff9f1c", "{drss}"),
+    createGauge(216, 26, "#ff4f81", "{drm}"),
+    createGauge(184, 26, "#8f7bff", "{drh}"),
     createText(TIME, 0, 0, bold(90, "#ffffff")),
   ],
 };

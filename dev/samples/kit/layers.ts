@@ -69,27 +69,10 @@ export function createShape(
   return { attributes: createShapeLayer({ shape, width, height: width, color: toHostColor(color), ...overrides }) };
 }
 
-/** A ring on black that fills clockwise from `startAngle` to `endAngle`, by the Lua expression `fraction`. */
-export function createGauge(
-  radius: number,
-  thickness: number,
-  color: string,
-  fraction: string,
-  startAngle = 0,
-  endAngle = 360,
-): DraftLayer[] {
-  const createSegment = (end: string | number, opacity: number) =>
-    createShape("Circle", 2 * radius, color, {
-      opacity,
-      shader: "SegmentBetween",
-      u_1: startAngle,
-      u_2: end,
-      u_3: 100,
-      u_4: 0,
-    });
+/** A ring on black that fills clockwise from 12 o'clock to the angle that `angleTag` gives. */
+export function createGauge(radius: number, thickness: number, color: string, angleTag: string): DraftLayer[] {
   return [
-    createSegment(endAngle, 22),
-    createSegment(`${startAngle}+${endAngle - startAngle}*${fraction}`, 100),
+    createShape("Circle", 2 * radius, color, { shader: "Segment", u_1: angleTag, u_2: 100, u_3: 22 }),
     createShape("Circle", 2 * (radius - thickness), "#000000"),
   ];
 }

@@ -92,4 +92,14 @@ export const SCENES: Scene[] = [
       await capture("discard");
     },
   },
+  {
+    name: "photo-permission",
+    scenarios: ["premium", "photosDenied"],
+    async run(app, capture) {
+      await app.startTool("Photo watch");
+      await app.tapButton("Choose photo");
+      await app.waitForText("No access to your photos");
+      await capture("denied");
+    },
+  },
 ];
