@@ -33,16 +33,7 @@ import {
   createText,
   type TextStyle,
 } from "../kit/layers";
-import {
-  BLACK_LACQUER,
-  BLUED_STEEL,
-  createPolish,
-  DARK_STEEL,
-  GOLD,
-  ROSE_GOLD,
-  STEEL,
-  type Tones,
-} from "../kit/materials";
+import { BLACK_LACQUER, BLUED_STEEL, createPolish, GOLD, ROSE_GOLD, STEEL, type Tones } from "../kit/materials";
 
 const ROMAN_HOURS = "XII I II III IIII V VI VII VIII IX X XI";
 
