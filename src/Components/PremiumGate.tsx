@@ -7,9 +7,10 @@ import { useEntitlement } from "../State/storeHooks";
 import { AppButton } from "./AppButton";
 import { AppIcon, type IconName } from "./AppIcon";
 import { Card } from "./Card";
+import { Hero } from "./Hero";
+import { IconCircle } from "./IconCircle";
 import { PremiumBadge } from "./PremiumBadge";
 import { useAppTheme } from "./theme";
-import { SecondaryText } from "./Typography";
 
 export interface Benefit {
   icon: IconName;
@@ -30,16 +31,16 @@ function LockedState({ feature, icon, benefits = [] }: Omit<PremiumGateProps, "c
   const { title, description } = PAID_FEATURES[feature];
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <View style={[styles.iconCircle, { backgroundColor: palette.primaryContainer }]}>
-        <AppIcon name={icon} size={44} color={palette.primary} />
-        <PremiumBadge style={[styles.badge, { borderColor: palette.page }]} />
-      </View>
-      <Text variant="titleLarge" style={styles.title}>
-        {title} with Premium
-      </Text>
-      <SecondaryText variant="bodyLarge" style={styles.description}>
-        {description}.
-      </SecondaryText>
+      <Hero
+        title={`${title} with Premium`}
+        description={`${description}.`}
+        picture={
+          <View>
+            <IconCircle icon={icon} size={96} />
+            <PremiumBadge style={[styles.badge, { borderColor: palette.page }]} />
+          </View>
+        }
+      />
       {benefits.length > 0 && (
         <Card style={styles.benefits}>
           {benefits.map((benefit) => (
@@ -69,18 +70,8 @@ export function PremiumGate({ children, ...lockedProps }: PremiumGateProps): Rea
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 8, padding: 24, paddingBottom: 72 },
-  iconCircle: {
-    width: 96,
-    height: 96,
-    borderRadius: 48,
-    alignItems: "center",
-    justifyContent: "center",
-    marginBottom: 12,
-  },
   badge: { position: "absolute", right: -2, bottom: -2, width: 32, height: 32, borderRadius: 16, borderWidth: 3 },
-  title: { textAlign: "center", fontSize: 20 },
-  description: { textAlign: "center", maxWidth: 320 },
-  benefits: { width: "100%", maxWidth: 400, gap: 16, marginTop: 16, padding: 16 },
+  benefits: { width: "100%", maxWidth: 400, gap: 16, padding: 16 },
   benefit: { flexDirection: "row", alignItems: "center", gap: 16 },
   benefitText: { flex: 1 },
   action: { marginTop: 16 },

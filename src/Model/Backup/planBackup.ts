@@ -6,7 +6,7 @@ import type { WatchFace } from "../Collection/WatchFace";
 import { sumBy } from "../collections";
 import { SkipError, UserError } from "../errors";
 import { writeArchive } from "../Format/archive";
-import { getPartPath, IMAGES_DIRECTORY } from "../Format/hostLayout";
+import { IMAGES_DIRECTORY } from "../Format/hostLayout";
 import { buildsImageNames } from "../Format/references";
 import { assertArchiveSize } from "../Format/ZipReader";
 import { formatCount } from "../formatText";
@@ -60,13 +60,11 @@ function describeGaps({ mayHideImages }: BackupSource, face: WatchFace, missingN
 async function packFace(source: BackupSource, face: WatchFace): Promise<{ archive: Uint8Array; note?: string }> {
   const { workspace, catalog } = source;
   const { missingNames, ...files } = await readInstalledWatch(workspace, catalog, face);
-  const { definition, script } = files.parts;
+  const { definition } = files.parts;
   // The resources were chosen by the references in the index, which describe one version of the definition.
   if (definition && face.definitionHash && (await workspace.computeSha1(definition)) !== face.definitionHash) {
     throw new SkipError("failed", "The watch has changed in the meantime");
   }
-  // A failed listing can look like an empty one, and nothing else would reveal a lost script.
-  if (!script && (await workspace.host.stat(getPartPath(face.id, "script")))) missingNames.push("its script");
   const archive = await writeArchive(files);
   assertArchiveSize(archive.length);
   return { archive, note: describeGaps(source, face, missingNames) };
