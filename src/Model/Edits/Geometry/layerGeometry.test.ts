@@ -51,6 +51,13 @@ test("text that only the watch knows gets room for several characters", () => {
   expect(measureWidth("{tglucose}")).toBeGreaterThanOrEqual(measureWidth("13.4"));
 });
 
+test.each(["var_unassigned", "string.format(var_template, var_first_value, var_second_value)"])(
+  "the text %s, whose value is unknown, gets room for eight digits",
+  (text) => {
+    expect(measureWidth(text)).toBe(measureWidth("12345678"));
+  },
+);
+
 test("each line of a text adds to its height", () => {
   expect(coversPoint(createTextLayer("SWISS\nMADE\n1953"), 0, 55)).toBe(true);
 });

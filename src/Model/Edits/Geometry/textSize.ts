@@ -16,6 +16,10 @@ const WIDTHS: [characters: RegExp, width: number][] = [
 const EXTRA_READING_LENGTH = 1;
 /** Tasker variables and calendar entries evaluate to one character here. */
 const EXTRA_UNKNOWN_LENGTH = 3;
+/** The evaluator returns the source of an expression that it cannot run. */
+const UNEVALUATED_TEXT = /\b(var_|math\.|string\.)/i;
+/** Measured in place of a text whose value is unknown. */
+const FALLBACK_TEXT = "00000000";
 
 function measureLine(line: string): number {
   return WIDTHS.reduce(
@@ -29,12 +33,21 @@ function getExtraLength(tag: string): number {
   return getTagValue(tag, SHOWCASE_STATE) === undefined ? EXTRA_UNKNOWN_LENGTH : EXTRA_READING_LENGTH;
 }
 
+function replaceUnknownParts(text: string, hasUnknownTag: boolean): string {
+  if (UNEVALUATED_TEXT.test(text)) return FALLBACK_TEXT;
+  // Arithmetic on the stand-in for an unknown value, such as a timestamp, gives numbers that the watch never shows.
+  return hasUnknownTag ? text.replace(/\d{5,}/g, "0") : text;
+}
+
 /** The size of `text`, the value of the attribute `source`, at a `text_size` of 1. */
 export function measureText(text: string, source: string): Size {
   const extraLengths = [...new Set(findDataTags(source))].map(getExtraLength);
   const extraLength = extraLengths.reduce((sum, length) => sum + length, 0);
-  // Arithmetic on the stand-in for an unknown value, such as a timestamp, gives numbers that the watch never shows.
-  const lines = (extraLengths.includes(EXTRA_UNKNOWN_LENGTH) ? text.replace(/\d{5,}/g, "0") : text).split("\n");
+  const isUnassigned = text === "" && source.includes("var_");
+  const shownText = isUnassigned
+    ? FALLBACK_TEXT
+    : replaceUnknownParts(text, extraLengths.includes(EXTRA_UNKNOWN_LENGTH));
+  const lines = shownText.split("\n");
   const width = Math.max(...lines.map(measureLine)) + extraLength * DEFAULT_WIDTH;
   return { width, height: lines.length * LINE_HEIGHT };
 }

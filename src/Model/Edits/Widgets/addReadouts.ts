@@ -13,12 +13,9 @@ const MIN_LIGHT_BRIGHTNESS = 160;
 
 /** From 0 to 255, or NaN if `color` is not a constant. */
 function getBrightness(color: string): number {
-  const [red = NaN, green = NaN, blue = NaN] =
-    /^(\w\w)(\w\w)(\w\w)$/
-      .exec(color)
-      ?.slice(1)
-      .map((hex) => parseInt(hex, 16)) ?? [];
-  return red * 0.3 + green * 0.59 + blue * 0.11;
+  if (!/^[\da-f]{6}$/i.test(color)) return NaN;
+  const getChannel = (offset: number): number => parseInt(color.slice(offset, offset + 2), 16);
+  return getChannel(0) * 0.3 + getChannel(2) * 0.59 + getChannel(4) * 0.11;
 }
 
 function isDial(layer: XmlElement): boolean {
@@ -26,7 +23,7 @@ function isDial(layer: XmlElement): boolean {
   return isLarge && canShow(layer) && getAttribute(layer, "display") !== "d" && !layer.attributes.has("shader");
 }
 
-/** The colour of a dial image is unknown, but dark print gives a light one away. */
+/** The colour of a dial image is unknown, but dark text indicates a light one. */
 function hasLightDial({ root, layers }: Definition, widgetIndex: number): boolean {
   const dial = layers.slice(0, widgetIndex).findLast(isDial);
   if (!dial?.attributes.has("path")) {

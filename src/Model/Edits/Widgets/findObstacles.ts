@@ -19,7 +19,7 @@ export interface Obstacles {
 
 /** A larger picture or shape is a background. */
 const MAX_DETAIL_SIZE = 200;
-/** Room to breathe, in which a dial image also tends to have its painted captions. */
+/** A dial image tends to have its painted captions this close to a text layer. */
 const TEXT_MARGIN = 12;
 /** An arc is a sector of a disc, of which a smaller disc leaves only the rim visible. */
 const ARC_WIDTH = 30;
@@ -53,7 +53,7 @@ function getDetailAreas({ layer, areas, minSide }: LayerExtent): Area[] {
   return isArc ? areas.map((area) => createRing(area, minSide / 2 - ARC_WIDTH, minSide / 2)) : [];
 }
 
-/** A hand off the centre gives away a subdial that is painted into the dial image. */
+/** A hand off the centre indicates a subdial that is painted into the dial image. */
 function findSubdials(layers: XmlElement[]): Area[] {
   return layers
     .filter((layer) => getAttribute(layer, "rotation").includes("{") && canShow(layer))
