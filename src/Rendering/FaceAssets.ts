@@ -1,13 +1,12 @@
-import type { SkFont, SkImage, SkRuntimeEffect, SkTypeface } from "@shopify/react-native-skia";
+import type { SkImage, SkRuntimeEffect } from "@shopify/react-native-skia";
 import { getImagePath, ResourceLookup } from "../Model/Collection/ResourceLookup";
-import { createData, DisposalScope, HINTING_NONE, runInScope, type SkiaApi } from "./skiaApi";
+import { measureTypeface, type MeasuredTypeface } from "./fontSizing";
+import { createData, DisposalScope, runInScope, type SkiaApi } from "./skiaApi";
 
 const MAX_IMAGE_PIXELS = 3200 * 3200;
 const MAX_FACE_PIXELS = 4 * MAX_IMAGE_PIXELS;
 /** The font that is always at hand: it is the host's default, and the added widgets use it. */
 const DEFAULT_FONT_NAMES = ["", "Roboto-Regular"];
-const DEFAULT_CAP_HEIGHT_PER_EM = 0.71;
-const MEASURING_FONT_SIZE = 256;
 
 const HSV_SHADER_SOURCE = `
 uniform shader source;
@@ -36,27 +35,6 @@ export function openImage(skia: SkiaApi, content: Uint8Array, maxPixels = MAX_IM
   if (!image || countPixels(image) <= maxPixels) return image;
   image.dispose();
   return null;
-}
-
-interface MeasuredTypeface {
-  typeface: SkTypeface;
-  capHeightPerEm: number;
-}
-
-/** Bisects for the top of "M" with glyph intercepts, the only outline query that native Skia and CanvasKit share. */
-function measureCapHeight(skia: SkiaApi, typeface: SkTypeface): number {
-  return runInScope((scope) => {
-    const font = scope.add(skia.Font(typeface, MEASURING_FONT_SIZE));
-    const glyphIds = font.getGlyphIDs("M");
-    const limit = 2 * MEASURING_FONT_SIZE;
-    let [low, high] = [0, limit];
-    while (high - low > 1) {
-      const height = (low + high) / 2;
-      if (font.getGlyphIntercepts(glyphIds, [skia.Point(0, 0)], -limit, -height).length > 0) low = height;
-      else high = height;
-    }
-    return glyphIds[0] && low > 0 ? low / MEASURING_FONT_SIZE : DEFAULT_CAP_HEIGHT_PER_EM;
-  });
 }
 
 /** The Skia objects that outlive a frame, each created on first use. */
@@ -94,15 +72,11 @@ export class FaceAssets {
     return DEFAULT_FONT_NAMES.includes(fontName) || this.findTypeface(fontName) !== null;
   }
 
-  /** Falls back to the default font. The caller disposes of the result. */
-  createFont(fontName: string, capHeight: number): SkFont {
-    const measured = this.findTypeface(fontName) ?? this.openTypeface(this.defaultFont);
-    if (!measured) throw new Error("defaultFont is not a font file");
-    const font = this.skia.Font(measured.typeface, capHeight / measured.capHeightPerEm);
-    // setSubpixel is left out: the native binding throws on its boolean argument.
-    font.setLinearMetrics(true);
-    font.setHinting(HINTING_NONE);
-    return font;
+  /** Falls back to the default font. */
+  getTypeface(fontName: string): MeasuredTypeface {
+    const typeface = this.findTypeface(fontName) ?? this.openTypeface(this.defaultFont);
+    if (!typeface) throw new Error("defaultFont is not a font file");
+    return typeface;
   }
 
   getHsvEffect(): SkRuntimeEffect {
@@ -124,7 +98,7 @@ export class FaceAssets {
     if (!this.typefaces.has(content)) {
       const data = this.scope.add(createData(this.skia, content));
       const typeface = this.scope.add(this.skia.Typeface.MakeFreeTypeFaceFromData(data));
-      this.typefaces.set(content, typeface && { typeface, capHeightPerEm: measureCapHeight(this.skia, typeface) });
+      this.typefaces.set(content, typeface && measureTypeface(this.skia, typeface));
     }
     return this.typefaces.get(content) ?? null;
   }

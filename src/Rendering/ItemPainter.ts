@@ -10,6 +10,7 @@ import type {
 } from "../Model/Preview/DrawList";
 import { createMaskPath, getRelativePoint } from "./effectGeometry";
 import type { FaceAssets } from "./FaceAssets";
+import { createFont } from "./fontSizing";
 import { layOutText } from "./layOutText";
 import {
   BLEND_MODULATE,
@@ -94,9 +95,10 @@ export class ItemPainter {
     return { bounds, texture, draw: (paint) => this.canvas.drawRect(bounds, paint) };
   }
 
-  private createTextFigure({ fontName, capHeight, layout }: TextContent): Figure {
+  private createTextFigure({ fontName, textSize, layout }: TextContent): Figure {
     const { canvas } = this;
-    const font = this.scope.add(this.assets.createFont(fontName, capHeight));
+    const { font, capHeight } = createFont(this.skia, this.assets.getTypeface(fontName), textSize);
+    this.scope.add(font);
     const { runs, bounds } = layOutText(font, capHeight, layout);
     const draw = (paint: SkPaint) => {
       for (const run of runs.filter(({ text }) => text.trim() !== "")) {

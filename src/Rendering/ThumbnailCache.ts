@@ -48,7 +48,11 @@ export class ThumbnailCache {
 
   /** Finds the cached files, and deletes those of faces that are gone. It needs no access to the host directory. */
   load(): Promise<void> {
-    return (this.loading ??= this.readDirectory());
+    this.loading ??= this.readDirectory().catch((error: unknown) => {
+      this.loading = undefined;
+      throw error;
+    });
+    return this.loading;
   }
 
   async isCurrent(face: WatchFace): Promise<boolean> {

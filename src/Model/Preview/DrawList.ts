@@ -46,8 +46,8 @@ export type TextLayout =
 export interface TextContent {
   kind: "text";
   fontName: string;
-  /** The height of a capital letter. The host scales every font to it. */
-  capHeight: number;
+  /** About the height of a capital letter. */
+  textSize: number;
   layout: TextLayout;
 }
 

@@ -106,6 +106,7 @@ describe("issues", () => {
     ["an endless attribute", "(function() while true do end end)()", "", "expression"],
     ["a failing attribute", "var_unset+1", "", "expression"],
     ["an unimplemented function", "os.date('%H')", "", "expression"],
+    ["an unknown host function", "wm_future({dd})", "", "expression"],
     ["a Tasker variable", "{tGlucose}", "", "liveData"],
   ])("reports %s", (_, source, script, expected) => {
     const { evaluator, getText } = createEvaluator(source, script);

@@ -29,7 +29,7 @@ const PLAIN_WORD = /^\s*(?!var_)[A-Za-z_]\w*\s*$/;
 /** The host shows other text as written, even if it is valid Lua, such as a phrase in quotation marks. */
 const DYNAMIC_TEXT = /[{(]|var_|tweens\./;
 /** Tells failed code from prose that happens to compile, such as "Semi-Automatic". */
-const CODE_MARKER = /\b(var_|tweens\.|math\.|string\.)/;
+const CODE_MARKER = /\b(var_|tweens\.|math\.|string\.)|\w\(/;
 
 /** Shared by all faces, which repeat the same few expressions. */
 const parsedExpressions = new Map<string, Chunk | null>();

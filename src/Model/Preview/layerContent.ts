@@ -8,7 +8,6 @@ import { createShapePath, placeOnCircle, SHAPE_NAMES, type ShapeName } from "./s
 export type LayerPart = Pick<DrawItem, "content"> & Partial<Pick<DrawItem, "color" | "scaleX" | "scaleY">>;
 
 // Measured from the host's stored previews.
-const CAP_HEIGHT_PER_TEXT_SIZE = 0.96;
 const MARK_SIZE_NAMES = ["Medium", "Small", "Large", "None"] as const;
 const HOUR_MARK_SIZES = { Small: [6, 14], Medium: [8, 22], Large: [10, 29], None: [0, 0] } as const;
 const MINUTE_MARK_SIZES = { Small: [2, 8], Medium: [4, 12], Large: [5, 16], None: [0, 0] } as const;
@@ -74,8 +73,8 @@ function readText(reader: LayerReader): string {
 }
 
 function createTextPart(reader: LayerReader, layout: TextLayout): LayerPart {
-  const capHeight = Math.abs(reader.getNumber("text_size", 40)) * CAP_HEIGHT_PER_TEXT_SIZE;
-  return { content: { kind: "text", fontName: reader.layer.attributes.get("font") ?? "", capHeight, layout } };
+  const textSize = Math.abs(reader.getNumber("text_size", 40));
+  return { content: { kind: "text", fontName: reader.layer.attributes.get("font") ?? "", textSize, layout } };
 }
 
 function readCurvedText(reader: LayerReader): LayerPart {

@@ -50,7 +50,7 @@ export function readShader(reader: LayerReader): Pick<DrawItem, "shader" | "mask
 }
 
 export function readShadow(reader: LayerReader): Shadow | undefined {
-  if (reader.getChoice("shadow", ["None", "Drop", "Flat"]) === "None") return undefined;
+  if (reader.getChoice("shadow", ["None", "Drop"]) === "None") return undefined;
   const { x, y } = placeOnCircle(reader.getNumber("w_distance"), reader.getNumber("w_angle"));
   return {
     color: reader.getColor("w_color", "#000000"),
