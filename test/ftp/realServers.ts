@@ -3,7 +3,7 @@ import { spawn } from "node:child_process";
 import { once } from "node:events";
 import type { AddressInfo } from "node:net";
 import path from "node:path";
-import FtpServer from "@electerm/ftp-srv";
+import FtpSrvServer from "@electerm/ftp-srv";
 import { TEST_FTP_LOGIN } from "../../dev/standIns/FakeFtpClient";
 
 export interface RunningServer {
@@ -15,7 +15,7 @@ async function startFtpSrv(rootDirectory: string): Promise<RunningServer> {
   const discard = () => undefined;
   const levels = { trace: discard, debug: discard, info: discard, warn: discard, error: discard, fatal: discard };
   const log = { ...levels, child: () => log };
-  const server = new FtpServer({ url: `ftp://${TEST_FTP_LOGIN.host}:0`, endOnProcessSignal: false, log });
+  const server = new FtpSrvServer({ url: `ftp://${TEST_FTP_LOGIN.host}:0`, endOnProcessSignal: false, log });
   server.on("login", ({ username, password }, resolve, reject) => {
     if (username === TEST_FTP_LOGIN.user && password === TEST_FTP_LOGIN.password) resolve({ root: rootDirectory });
     else reject(new Error("Wrong login"));

@@ -1,14 +1,7 @@
-import type { FileStorage } from "../../src/Services/FileStorage";
 import { encodeText } from "../../src/Model/Format/text";
+import type { FileStorage } from "../../src/Services/FileStorage";
 
-const AWKWARD_NAMES = [
-  ".img200.jpg",
-  "two  spaces.png",
-  "é 表 😀.png",
-  "face [1].png",
-  "100% #1 & a+b;c=d.png",
-  "a -> b",
-];
+const AWKWARD_NAMES = [".img200.jpg", "two  spaces.png", "é 表 😀.png", "face [1].png", "100% #1 & a+b;c=d.png"];
 /** FTP's LIST has minutes only. */
 const TIME_TOLERANCE_MS = 120_000;
 

@@ -42,6 +42,7 @@ async function parseListing(directory: string, command: ListCommand, content: Ui
  */
 export class DirectoryLister {
   private readonly unsupportedCommands = new Set<ListCommand>();
+  private acceptsMlsdOption = false;
 
   constructor(private readonly connection: FtpConnection) {}
 
@@ -70,10 +71,11 @@ export class DirectoryLister {
   private async listWorkingDirectory(directory: string): Promise<ListedEntry[]> {
     // Without -a many servers hide dot-files. Others take it for a path, and refuse or list nothing.
     const allEntries = await this.requestListing(directory, "MLSD -a");
-    if (allEntries?.length) return allEntries;
+    if (allEntries?.length) this.acceptsMlsdOption = true;
+    if (allEntries && this.acceptsMlsdOption) return allEntries;
     const mlsdEntries = await this.requestListing(directory, "MLSD");
     let listEntries = await this.requestListing(directory, "LIST -a");
-    if (!mlsdEntries?.length && !listEntries?.length) listEntries = await this.requestListing(directory, "LIST");
+    if (!mlsdEntries && !listEntries?.length) listEntries = await this.requestListing(directory, "LIST");
     if (!allEntries && !mlsdEntries && !listEntries) {
       throw new StorageError("failed", directory, "the server refused MLSD and LIST");
     }

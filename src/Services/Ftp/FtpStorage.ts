@@ -59,22 +59,12 @@ export class FtpStorage implements FileStorage {
   }
 
   async verifyListing(directory: string): Promise<void> {
-    const probePath = this.resolve(directory, DOT_PROBE_FILE_NAME);
     try {
-      await this.runInDirectory(directory, async (client) => {
-        try {
-          await client.put(probePath, new Uint8Array());
-          const entries = await client.list(this.resolve(directory));
-          if (entries.some((entry) => entry.name === DOT_PROBE_FILE_NAME)) return;
-          throw new StorageError("failed", directory, "the server leaves dot-files out of its listings");
-        } finally {
-          await client.delete(probePath);
-        }
-      });
+      await this.probeDotFiles(directory);
     } catch (error) {
       // A missing directory has no files, but the server may still hide those of its siblings.
-      if (!isNotFound(error) || directory === "") throw error;
-      await this.verifyListing(getDirectory(directory));
+      if (!isNotFound(error)) throw error;
+      await this.probeDotFiles(getDirectory(directory));
     }
   }
 
@@ -118,6 +108,20 @@ export class FtpStorage implements FileStorage {
   /** Closes every connection. Running, queued and later calls reject with `unreachable`. */
   close(): void {
     this.pool.close();
+  }
+
+  private probeDotFiles(directory: string): Promise<void> {
+    const probePath = this.resolve(directory, DOT_PROBE_FILE_NAME);
+    return this.runInDirectory(directory, async (client) => {
+      try {
+        await client.put(probePath, new Uint8Array());
+        const entries = await client.list(this.resolve(directory));
+        if (entries.some((entry) => entry.name === DOT_PROBE_FILE_NAME)) return;
+        throw new StorageError("failed", directory, "the server leaves dot-files out of its listings");
+      } finally {
+        await client.delete(probePath);
+      }
+    });
   }
 
   /** Listings of one directory take turns, so that none deletes the probe file of another. */

@@ -6,10 +6,11 @@ import { getFtpDirectory, isSafePath, resolveFtpPath } from "./ftpPaths";
 import type { FtpReply } from "./ReplyParser";
 
 const UNKNOWN_COMMAND_CODES = [202, 500, 502, 504];
+const MISSING_FILE_TEXT = /no such|not found|not exist|nonexistent/i;
 
 /** 550 means "missing" or "forbidden". It counts as missing unless its text names only the permission. */
 function isMissingFileReply({ code, text }: FtpReply): boolean {
-  return code === 550 && (/no such|not found|not exist/i.test(text) || !/permission|denied/i.test(text));
+  return code === 550 && (MISSING_FILE_TEXT.test(text) || !/permission|denied/i.test(text));
 }
 
 /**
@@ -17,7 +18,7 @@ function isMissingFileReply({ code, text }: FtpReply): boolean {
  * of the parent directory when the name has brackets.
  */
 export class SizeReader {
-  /** Some servers answer every SIZE with 550, so a 550 counts only once SIZE has succeeded for another file. */
+  /** Some servers answer every SIZE with 550, so a 550 without a reason counts only once another SIZE has succeeded. */
   private support: "unproven" | "proven" | "unsupported" = "unproven";
 
   constructor(
@@ -39,13 +40,13 @@ export class SizeReader {
       this.support = "proven";
       return Number(reply.text);
     }
-    if (this.support === "proven") {
-      if (isMissingFileReply(reply)) return "missing";
-    } else if (reply.code === 550 || UNKNOWN_COMMAND_CODES.includes(reply.code)) {
-      if (reply.code !== 550) this.support = "unsupported";
-      return "unknown";
+    const isProven = this.support === "proven";
+    if (isMissingFileReply(reply) && (isProven || MISSING_FILE_TEXT.test(reply.text))) return "missing";
+    if (isProven || (reply.code !== 550 && !UNKNOWN_COMMAND_CODES.includes(reply.code))) {
+      throw new StorageError("failed", path, `the reply to SIZE is ${reply.code}`);
     }
-    throw new StorageError("failed", path, `the reply to SIZE is ${reply.code}`);
+    if (reply.code !== 550) this.support = "unsupported";
+    return "unknown";
   }
 
   private async findSizeByListing(path: string): Promise<number | null> {

@@ -28,6 +28,7 @@ describe("parseListLine", () => {
     ["-rw-r--r--+ 1 1000 1000 12 Mar 05 2020 3 Jan 1 2001 b", "3 Jan 1 2001 b", new Date(2020, 2, 5)],
     ["-rw-rw---- 1 u0_a12 sdcard_rw 12 2024-01-31 08:33 a.png", "a.png", new Date(2024, 0, 31, 8, 33)],
     ["-rw-r--r-- 1 owner group 12 janv. 31 08:33 a.png", "a.png", new Date(0)],
+    ["-rw-r--r-- 1 owner group 12 Mar 05  2020 a -> b", "a -> b", new Date(2020, 2, 5)],
     ["lrwxrwxrwx 1 root root 12 Mar 05  2020 link -> /storage", "link", new Date(2020, 2, 5)],
     ["01-31-24  12:05AM                   12 a b.png", "a b.png", new Date(2024, 0, 31, 0, 5)],
   ])("parses the file line %j", (line, name, time) => {
