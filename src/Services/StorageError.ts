@@ -28,3 +28,8 @@ export function isNotFound(error: unknown): boolean {
 export function isAccessLost(error: unknown): boolean {
   return error instanceof StorageError && ["unreachable", "loginRefused", "accessDenied"].includes(error.code);
 }
+
+/** For a `catch` that may absorb the failure of one file, but not the loss of the whole storage. */
+export function rethrowIfAccessLost(error: unknown): void {
+  if (isAccessLost(error)) throw error;
+}

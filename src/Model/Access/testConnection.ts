@@ -2,7 +2,7 @@
 import type { FileStorage } from "../../Services/FileStorage";
 import type { HostAccess } from "../../Services/HostAccess";
 import { getFileName } from "../../Services/paths";
-import { isAccessLost } from "../../Services/StorageError";
+import { rethrowIfAccessLost } from "../../Services/StorageError";
 import { SubdirectoryStorage } from "../../Services/SubdirectoryStorage";
 import { UserError } from "../errors";
 import { HOST_APP_NAME } from "../Format/hostLayout";
@@ -12,7 +12,7 @@ import type { AccessSettings, FtpSettings } from "./accessSettings";
 import { getGrantedPath } from "./describeAccess";
 import { findDownloadsDirectory, findHostDirectory } from "./findHostDirectory";
 import { openRoot } from "./openConnection";
-import { restoreDisplacedFiles } from "./restoreDisplacedFiles";
+import { restoreDisplacedFiles } from "../Operations/restoreDisplacedFiles";
 
 export const TEST_STEPS = ["connect", "find", "write", "rename"] as const;
 export type TestStep = (typeof TEST_STEPS)[number];
@@ -52,19 +52,13 @@ async function renameProbe(host: FileStorage): Promise<boolean> {
   return names.includes(RENAMED_NAME) && !names.includes(WRITTEN_NAME);
 }
 
-/** Turns every failure except lost access into false. */
-function ignoreUnlessAccessLost(error: unknown): false {
-  if (isAccessLost(error)) throw error;
-  return false;
-}
-
 async function proveWritable(host: FileStorage, { onStep }: TestControl): Promise<void> {
   try {
     onStep?.("write");
-    const canWrite = await writeProbe(host).catch(ignoreUnlessAccessLost);
+    const canWrite = await writeProbe(host).catch(rethrowIfAccessLost);
     if (!canWrite) throw new UserError(`Can't write to the ${HOST_APP_NAME} folder`);
     onStep?.("rename");
-    const canRename = await renameProbe(host).catch(ignoreUnlessAccessLost);
+    const canRename = await renameProbe(host).catch(rethrowIfAccessLost);
     if (!canRename) throw new UserError(`Can't rename or delete files in the ${HOST_APP_NAME} folder`);
   } catch (error) {
     await deleteProbes(host).catch(() => undefined);
@@ -91,7 +85,7 @@ export async function testConnection(
   const { root, close } = openRoot(hostAccess, request);
   try {
     // Some servers cannot list their root but serve what lies below it.
-    await root.list("").catch(ignoreUnlessAccessLost);
+    await root.list("").catch(rethrowIfAccessLost);
     control.onStep?.("find");
     const directory = await findRequestedDirectory(root, request);
     if (directory === null) throw new UserError(`Can't find the ${HOST_APP_NAME} folder`);

@@ -1,11 +1,11 @@
 import { DIM_STATE_TAGS, includesAnyTag, SECOND_ROTATION_TAGS, SECOND_TAGS, STOPWATCH_TAGS } from "../Format/dataTags";
 import { getAttribute, type XmlElement } from "../Format/definition";
-import { canShow, type WatchSource } from "../Format/layers";
+import { canShow, MAY_BE_DYNAMIC, type WatchSource } from "../Format/layers";
 import { ASSIGNED_BY_TIMER, ScriptDataFlow } from "../Format/ScriptDataFlow";
 import { FaceEvaluator } from "../Preview/FaceEvaluator";
 import { convertToString } from "../Preview/Lua/values";
 import type { WatchState } from "../Preview/WatchState";
-import { followsOtherIndicator, MAY_BE_DYNAMIC, showsHoursOrMinutes } from "./hands";
+import { followsOtherIndicator, showsHoursOrMinutes } from "./hands";
 
 /** "layer": the whole layer shows the seconds. "text": they are a part of a text that shows more. */
 export type SecondsUse = "layer" | "text";

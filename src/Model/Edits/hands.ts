@@ -14,11 +14,9 @@ import {
   WATCH_BATTERY_TAGS,
 } from "../Format/dataTags";
 import { getAttribute, type XmlElement } from "../Format/definition";
+import { MAY_BE_DYNAMIC } from "../Format/layers";
 import { removeComments } from "../Format/lua";
 import { ASSIGNED_BY_TIMER, UNPARSED_SCRIPT, type ScriptDataFlow } from "../Format/ScriptDataFlow";
-
-/** False for a layer whose attributes are all constants. */
-export const MAY_BE_DYNAMIC = /[{(]|var_|tweens\./;
 
 function isOtherIndicatorTag(tag: string): boolean {
   return (

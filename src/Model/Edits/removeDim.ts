@@ -1,12 +1,11 @@
 import { getAttribute, type XmlElement } from "../Format/definition";
-import { isNeverDisplayed, type WatchSource } from "../Format/layers";
+import { isNeverDisplayed, NON_VISUAL_ATTRIBUTES, type WatchSource } from "../Format/layers";
 import { parseExpression, removeComments } from "../Format/lua";
 import { setAttribute } from "../Format/splices";
 import { convertToBright, DIM_STATE_REFERENCE } from "./brightExpression";
 import { createChange, createSkip, type EditOutcome } from "./Edit";
 import { isLightLayer } from "./light";
 
-const NON_VISUAL_ATTRIBUTES = ["name", "tap_action", "path", "font"];
 const EFFECT_ATTRIBUTES = ["shadow", "outline"];
 /** Spares the scan a closer look at most layers. */
 const MAY_DIFFER_IN_DIM = /color_dim|shadow|outline|bright|abss/i;

@@ -6,7 +6,8 @@ import { describeError, SkipError, UserError } from "../errors";
 import { forEachConcurrently } from "../forEachConcurrently";
 import type { Workspace } from "../Workspace";
 import type { ItemLabel, OperationControl, OperationPlan, PlannedItem, Planner, SkippedItem } from "./OperationPlan";
-import { recoverJournal, restoreStrandedDefinitions } from "./recoverJournal";
+import { recoverJournal } from "./recoverJournal";
+import { restoreDisplacedFiles } from "./restoreDisplacedFiles";
 
 export type ItemPlan = Omit<PlannedItem, keyof ItemLabel> & Partial<ItemLabel>;
 type ItemPlans = Pick<OperationPlan, "items" | "skipped">;
@@ -19,7 +20,7 @@ export function refreshCollection(workspace: Workspace): Promise<void> {
   return workspace.mutex.run(async () => {
     await deletePartialBackup(workspace.documents);
     await recoverJournal(workspace);
-    if (!inspectedWorkspaces.has(workspace)) await restoreStrandedDefinitions(workspace);
+    if (!inspectedWorkspaces.has(workspace)) await restoreDisplacedFiles(workspace.host);
     inspectedWorkspaces.add(workspace);
     await scanCollection(workspace);
   });

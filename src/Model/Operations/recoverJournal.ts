@@ -1,11 +1,10 @@
 /** Rolls back every step that a failure, a lost connection or a killed process left pending. */
 import { getFileName } from "../../Services/paths";
-import { isAccessLost } from "../../Services/StorageError";
-import { listFiles, readIfPresent } from "../../Services/storageQueries";
+import { rethrowIfAccessLost } from "../../Services/StorageError";
+import { readIfPresent } from "../../Services/storageQueries";
 import { isUnused, readResourceUsage } from "../Collection/readResourceUsage";
 import { UserError } from "../errors";
-import { isDefinitionPath, WATCHES_DIRECTORY } from "../Format/hostLayout";
-import { getOriginalPath } from "../temporaryPaths";
+import { isDefinitionPath } from "../Format/hostLayout";
 import { getStorage, type Workspace } from "../Workspace";
 import { abortWrite, writeVerified } from "./fileTransaction";
 import type { Step, StepFile } from "./Journal";
@@ -63,22 +62,6 @@ async function deleteAbandonedResources(workspace: Workspace): Promise<void> {
     }
     await workspace.journal.deleteStep(step.id);
   }
-}
-
-/**
- * Moves back definitions that were set aside under a journal which this workspace does not have: the app was
- * reinstalled, or the directory was last reached through another access mode.
- */
-export async function restoreStrandedDefinitions({ host, journal }: Workspace): Promise<void> {
-  if ((await journal.getSteps({ state: "pending" })).length > 0) return;
-  for (const { name } of await listFiles(host, WATCHES_DIRECTORY)) {
-    const path = getOriginalPath(`${WATCHES_DIRECTORY}/${name}`);
-    if (path) await abortWrite(host, path).catch(rethrowIfAccessLost);
-  }
-}
-
-function rethrowIfAccessLost(error: unknown): void {
-  if (isAccessLost(error)) throw error;
 }
 
 /** Rejects only when access is lost. A step that cannot be rolled back now stays pending for the next call. */

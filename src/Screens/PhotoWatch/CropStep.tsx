@@ -7,7 +7,7 @@ import { PageFooter } from "../../Components/PageFooter";
 import { MIN_TOUCH_SIZE, PAGE_PADDING } from "../../Components/theme";
 import { SecondaryText } from "../../Components/Typography";
 import { FRAME_CENTER, getZoom, MAX_ZOOM, zoomRegion } from "../../Model/PhotoWatch/cropRegion";
-import { OptionTile } from "./OptionTile";
+import { OptionTile } from "../../Components/OptionTile";
 import { PhotoCropper, type PhotoCropperProps } from "./PhotoCropper";
 
 interface CropStepProps extends PhotoCropperProps {

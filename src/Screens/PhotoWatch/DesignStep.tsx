@@ -17,7 +17,7 @@ import { SHOWCASE_STATE } from "../../Model/Preview/WatchState";
 import { encodeArtwork } from "../../Rendering/encodeArtwork";
 import { renderFaceStill } from "../../Rendering/renderStills";
 import { useAppStores, useHasHostAccess } from "../../State/storeHooks";
-import { SettingsRow } from "../Settings/SettingsRow";
+import { SettingsRow } from "../../Components/SettingsRow";
 import { HandColorPicker, HandStylePicker } from "./HandPickers";
 
 interface DesignStepProps {

@@ -6,7 +6,7 @@ import { AppIcon } from "../../Components/AppIcon";
 import { MIN_TOUCH_SIZE, useAppTheme } from "../../Components/theme";
 import { HAND_STYLES, type HandPaths } from "../../Model/PhotoWatch/handStyles";
 import { HAND_COLORS, HAND_STYLE_LABELS, type PhotoWatchDesign } from "../../Model/PhotoWatch/photoWatch";
-import { OptionTile } from "./OptionTile";
+import { OptionTile } from "../../Components/OptionTile";
 
 interface PickerProps<Value> {
   value: Value;

@@ -12,7 +12,7 @@ import { formatCount } from "../../Model/formatText";
 import { useServices } from "../../State/storeHooks";
 import { useOpenUrl } from "../../State/useOpenUrl";
 import { getLicenseUrl, LICENSE_GROUPS, type LicenseGroup } from "./licenses";
-import { SettingsRow, SettingsSection } from "./SettingsRow";
+import { SettingsRow, SettingsSection } from "../../Components/SettingsRow";
 
 function LicenseRow({ group }: { group: LicenseGroup }): ReactElement {
   const openUrl = useOpenUrl();

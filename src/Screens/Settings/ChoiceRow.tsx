@@ -4,7 +4,7 @@ import { Text, TouchableRipple } from "react-native-paper";
 import { AppDialog } from "../../Components/AppDialog";
 import { AppIcon, type IconName } from "../../Components/AppIcon";
 import { MIN_TOUCH_SIZE, useAppTheme } from "../../Components/theme";
-import { SettingsRow } from "./SettingsRow";
+import { SettingsRow } from "../../Components/SettingsRow";
 
 interface ChoiceRowProps<Value extends string> {
   icon: IconName;

@@ -9,7 +9,7 @@ import { useConnection, useEntitlement, useOverlay, useServices, useSettings } f
 import { useOpenUrl } from "../../State/useOpenUrl";
 import type { ScreenProps } from "../routes";
 import { ChoiceRow } from "./ChoiceRow";
-import { SettingsRow, SettingsSection } from "./SettingsRow";
+import { SettingsRow, SettingsSection } from "../../Components/SettingsRow";
 
 const THEME_LABELS = { system: "Same as the system", light: "Light", dark: "Dark" };
 const TEMPERATURE_LABELS = { celsius: "Celsius (°C)", fahrenheit: "Fahrenheit (°F)" };

@@ -7,7 +7,7 @@ import { CARD_RADIUS, useAppTheme } from "../../Components/theme";
 import { SecondaryText } from "../../Components/Typography";
 import { WIDGET_PRESENTATIONS } from "../../Components/widgetPresentation";
 import { useOverlay } from "../../State/storeHooks";
-import { OptionTile } from "../PhotoWatch/OptionTile";
+import { OptionTile } from "../../Components/OptionTile";
 
 export type DateWidget = "date" | "dayDate";
 

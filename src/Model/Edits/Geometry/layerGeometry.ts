@@ -1,12 +1,11 @@
 /** Where layers are on the face, at any time of day. */
 import { CLOCK_TAGS, isCalendarTag, STOPWATCH_TAGS } from "../../Format/dataTags";
 import { getAttribute, type XmlElement } from "../../Format/definition";
-import type { WatchSource } from "../../Format/layers";
+import { MAY_BE_DYNAMIC, type WatchSource } from "../../Format/layers";
 import { ASSIGNED_BY_TIMER, ScriptDataFlow } from "../../Format/ScriptDataFlow";
 import { FaceEvaluator } from "../../Preview/FaceEvaluator";
 import { LayerReader } from "../../Preview/LayerReader";
 import type { WatchState } from "../../Preview/WatchState";
-import { MAY_BE_DYNAMIC } from "../hands";
 import {
   createRing,
   expandArea,

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
-import { CARD_RADIUS, useAppTheme } from "../../Components/theme";
+import { CARD_RADIUS, useAppTheme } from "./theme";
 
 interface OptionTileProps {
   label: string;

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Switch, Text, TouchableRipple } from "react-native-paper";
-import { AppIcon, type IconName } from "../../Components/AppIcon";
-import { Card } from "../../Components/Card";
-import { useAppTheme } from "../../Components/theme";
-import { SecondaryText, SectionTitle } from "../../Components/Typography";
+import { AppIcon, type IconName } from "./AppIcon";
+import { Card } from "./Card";
+import { useAppTheme } from "./theme";
+import { SecondaryText, SectionTitle } from "./Typography";
 
 export function SettingsSection({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
