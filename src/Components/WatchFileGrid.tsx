@@ -3,9 +3,8 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { parseTitle } from "../Model/Format/title";
 import { formatSize } from "../Model/formatText";
-import { getFallbackTitle } from "../Model/Install/ExternalWatchFile";
+import { getFileDisplayName } from "../Model/Install/planFileOperations";
 import type { SelectionStore } from "../State/selectionStore";
 import type { GridFile } from "../State/useDescribedFiles";
 import { useArchiveThumbnail } from "../State/useThumbnail";
@@ -48,7 +47,6 @@ function FileCard(props: { file: GridFile; selection: SelectionStore; pictureSiz
   const uri = useArchiveThumbnail(file);
   const { order, cardProps } = useSelectable(selection, file.id);
   const { details } = file;
-  const title = parseTitle(details?.title ?? "").name || getFallbackTitle(file);
   return (
     <Card {...cardProps} containerStyle={styles.cell} style={styles.card}>
       <WatchPicture
@@ -58,7 +56,7 @@ function FileCard(props: { file: GridFile; selection: SelectionStore; pictureSiz
         placeholderIcon={details?.invalidCause ? "file-alert-outline" : "watch"}
       />
       <View style={styles.caption}>
-        <WatchTitle title={title} isProtected={details?.protected ?? false} />
+        <WatchTitle title={getFileDisplayName(file)} isProtected={details?.protected ?? false} />
         <FileStatus file={file} />
       </View>
       {order !== undefined && <OrderBadge order={order} style={styles.badge} />}

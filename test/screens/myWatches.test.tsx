@@ -71,6 +71,16 @@ describe("the list", () => {
     await waitFor(() => expect(getListedNames().sort()).toEqual(["Chrono", "Diver"]));
   });
 
+  test("adds a missing widget to every watch that lacks it", async () => {
+    await renderApp({ faces: FACES });
+    await screen.findByText("Chrono");
+    await pressButton("Filter by missing widget");
+    await pressText("No stopwatch · 2");
+    await pressButton("Add to 2 watches");
+    await confirmOperation("Update 2");
+    expect(await screen.findByText("2 updated")).toBeOnTheScreen();
+  });
+
   test("offers a way back from a search without matches", async () => {
     await renderApp({ faces: FACES });
     fireEvent.changeText(await screen.findByLabelText("Search watches"), "nothing");

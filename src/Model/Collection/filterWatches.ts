@@ -3,11 +3,13 @@ import { getTagKey } from "../Format/title";
 import { findSimilarWidget, type WidgetTool } from "./similarWidgets";
 import type { WatchFace } from "./WatchFace";
 
+export type MissingWidget = Exclude<WidgetTool, "dayDate">;
+
 export interface WatchFilter {
   query: string;
   tag: string | null;
   /** Keeps the faces that have nothing similar to this widget and can be edited. */
-  missingWidget: WidgetTool | null;
+  missingWidget: MissingWidget | null;
 }
 
 export const EMPTY_FILTER: WatchFilter = { query: "", tag: null, missingWidget: null };

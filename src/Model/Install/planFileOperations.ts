@@ -1,5 +1,6 @@
 import { SkipError } from "../errors";
 import { readArchive } from "../Format/archive";
+import { parseTitle } from "../Format/title";
 import { MAX_ARCHIVE_BYTES } from "../Format/ZipReader";
 import type { ItemLabel, Planner } from "../Operations/OperationPlan";
 import { planItems } from "../Operations/planOperation";
@@ -12,13 +13,17 @@ export type DescribedFile<File extends ExternalWatchFile = ExternalWatchFile> = 
   details?: ExternalWatchDetails;
 };
 
+export function getFileDisplayName(file: DescribedFile): string {
+  return parseTitle(file.details?.title ?? "").name || getFallbackTitle(file);
+}
+
 function selectFiles<File extends DescribedFile>(files: File[], ids: string[]): (File & ItemLabel)[] {
   const filesById = new Map(files.map((file) => [file.id, file]));
   return ids
     .flatMap((id) => filesById.get(id) ?? [])
     .map((file) => ({
       ...file,
-      title: file.details?.title ?? getFallbackTitle(file),
+      title: getFileDisplayName(file),
       thumbnailPath: file.details?.thumbnailPath ?? undefined,
     }));
 }

@@ -32,8 +32,7 @@ function FolderActions({ files }: { files: GridFile<FolderFile>[] }): ReactEleme
     ? {
         icon: "open-in-new",
         label: "Install in host app",
-        onPress: () =>
-          overlay.getState().showDialog(<OpenInHostDialog file={onlyFile} title={onlyFile.details?.title ?? ""} />),
+        onPress: () => overlay.getState().showDialog(<OpenInHostDialog file={onlyFile} />),
       }
     : {
         icon: "download",

@@ -3,12 +3,12 @@ import { AppDialog } from "../../Components/AppDialog";
 import { SecondaryText } from "../../Components/Typography";
 import { describeError } from "../../Model/errors";
 import { HOST_APP_NAME, HOST_PACKAGE_NAME } from "../../Model/Format/hostLayout";
-import type { FolderFile } from "../../Model/Install/watchFolders";
+import { getFileDisplayName, type DescribedFile } from "../../Model/Install/planFileOperations";
 import { getFileName } from "../../Services/paths";
 import { useAppStores } from "../../State/storeHooks";
 
 /** A protected archive cannot be unpacked here, so the host app's own importer installs it. */
-export function OpenInHostDialog({ file, title }: { file: FolderFile; title: string }): ReactElement {
+export function OpenInHostDialog({ file }: { file: DescribedFile }): ReactElement {
   const { services, overlay, selection } = useAppStores();
   const { hideDialog, showToast } = overlay.getState();
   const openFile = async (): Promise<void> => {
@@ -24,7 +24,7 @@ export function OpenInHostDialog({ file, title }: { file: FolderFile; title: str
   };
   return (
     <AppDialog
-      title={`Install “${title}” in ${HOST_APP_NAME}?`}
+      title={`Install “${getFileDisplayName(file)}” in ${HOST_APP_NAME}?`}
       actions={[{ label: "Cancel", onPress: hideDialog }]}
       primaryAction={{ label: "Open", icon: "open-in-new", onPress: handleOpen }}
       onDismiss={hideDialog}

@@ -16,7 +16,10 @@ export function createInstallRequest(files: DescribedFile[], ids: string[]): Ope
       getTitle: (plan) => `Install ${formatWatchCount(plan.items.length)}?`,
       emptyTitle: "Nothing to install",
       verb: "Install",
-      getMessage: () => "Nothing that is already installed is overwritten.",
+      getMessage: (plan) =>
+        files[0]?.source !== "backup" && plan.skipped.some((item) => item.reason === "protected")
+          ? "To install a protected watch, select it alone. It then opens in the host app."
+          : "Nothing that is already installed is overwritten.",
     },
   };
 }

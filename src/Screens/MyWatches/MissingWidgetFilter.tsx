@@ -1,24 +1,23 @@
 import { useState, type ReactElement } from "react";
 import { Menu } from "react-native-paper";
 import { FilterChip } from "../../Components/FilterChip";
-import { WIDGET_PRESENTATIONS } from "../../Components/widgetPresentation";
-import { EMPTY_FILTER, filterWatches } from "../../Model/Collection/filterWatches";
-import type { WidgetTool } from "../../Model/Collection/similarWidgets";
-import type { WatchFace, WidgetKind } from "../../Model/Collection/WatchFace";
+import { EMPTY_FILTER, filterWatches, type MissingWidget } from "../../Model/Collection/filterWatches";
+import type { WatchFace } from "../../Model/Collection/WatchFace";
+import { TOOLS_BY_WIDGET } from "../Tools/editTools";
 
-const OPTIONS: { widget: WidgetTool; kind: WidgetKind; label: string }[] = [
-  { widget: "date", kind: "date", label: "No date" },
-  { widget: "stopwatch", kind: "stopwatch", label: "No stopwatch" },
-  { widget: "digitalTime", kind: "digitalTime", label: "No digital time" },
-  { widget: "batteries", kind: "watchBattery", label: "No battery" },
-  { widget: "temperature", kind: "temperature", label: "No temperature" },
-  { widget: "light", kind: "light", label: "No light" },
+const OPTIONS: { widget: MissingWidget; label: string }[] = [
+  { widget: "date", label: "No date" },
+  { widget: "stopwatch", label: "No stopwatch" },
+  { widget: "digitalTime", label: "No digital time" },
+  { widget: "batteries", label: "No battery" },
+  { widget: "temperature", label: "No temperature" },
+  { widget: "light", label: "No light" },
 ];
 
 interface MissingWidgetFilterProps {
   faces: WatchFace[];
-  value: WidgetTool | null;
-  onChange(widget: WidgetTool | null): void;
+  value: MissingWidget | null;
+  onChange(widget: MissingWidget | null): void;
 }
 
 /** A chip that opens the list of widgets, and keeps the watches that lack the chosen one. */
@@ -40,10 +39,10 @@ export function MissingWidgetFilter({ faces, value, onChange }: MissingWidgetFil
   if (!isOpen) return anchor;
   return (
     <Menu visible onDismiss={() => setIsOpen(false)} anchor={anchor} anchorPosition="bottom">
-      {OPTIONS.map(({ widget, kind, label }) => (
+      {OPTIONS.map(({ widget, label }) => (
         <Menu.Item
           key={widget}
-          leadingIcon={WIDGET_PRESENTATIONS[kind].icon}
+          leadingIcon={TOOLS_BY_WIDGET[widget].icon}
           title={`${label} · ${filterWatches(faces, { ...EMPTY_FILTER, missingWidget: widget }).length}`}
           onPress={() => {
             setIsOpen(false);

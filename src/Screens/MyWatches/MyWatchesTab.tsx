@@ -8,13 +8,16 @@ import { SelectionBar } from "../../Components/Selection/SelectionBar";
 import { useVisibleItems } from "../../Components/Selection/useSelectable";
 import { LoadingMessage, StateMessage } from "../../Components/StateMessage";
 import { useRefreshControl } from "../../Components/useRefreshControl";
-import { EMPTY_FILTER, filterWatches } from "../../Model/Collection/filterWatches";
+import { EMPTY_FILTER, filterWatches, type MissingWidget } from "../../Model/Collection/filterWatches";
+import type { WatchFace } from "../../Model/Collection/WatchFace";
+import { formatWatchCount } from "../../Model/formatText";
 import { useFaces } from "../../State/collectionHooks";
 import { getSelectedIds } from "../../State/selectionStore";
 import { useAppStores, useConnection } from "../../State/storeHooks";
+import { TOOLS_BY_WIDGET } from "../Tools/editTools";
 import { ToolsSheet } from "../Tools/ToolsSheet";
 import { QUICK_TOOLS } from "../Tools/toolTable";
-import { useToolActions } from "../Tools/useToolActions";
+import { useToolActions, type ToolAction } from "../Tools/useToolActions";
 import { FilterBar } from "./FilterBar";
 import { WatchList } from "./WatchList";
 
@@ -47,6 +50,13 @@ function EmptyCollection(): ReactElement {
   );
 }
 
+/** While the list shows the watches that lack a widget, its main action adds that widget to all of them. */
+function useAddMissingAction(widget: MissingWidget | null, faces: WatchFace[]): ToolAction | null {
+  const getToolAction = useToolActions(faces.map((face) => face.id));
+  const action = widget && getToolAction(TOOLS_BY_WIDGET[widget]);
+  return action && !action.isDisabled ? { ...action, label: `Add to ${formatWatchCount(faces.length)}` } : null;
+}
+
 export function MyWatchesTab(): ReactElement {
   const { selection } = useAppStores();
   const isSelecting = useStore(selection, (state) => state.isActive);
@@ -63,6 +73,7 @@ export function MyWatchesTab(): ReactElement {
   );
   useVisibleItems(selection, visibleFaces);
 
+  const addMissingAction = useAddMissingAction(missingWidget, visibleFaces);
   const toolsAction = { icon: "tools", label: "Tools", onPress: () => setIsSheetOpen(true) } as const;
   return (
     <View style={styles.fill}>
@@ -81,7 +92,7 @@ export function MyWatchesTab(): ReactElement {
       {isSelecting ? (
         <SelectionBar actions={QUICK_TOOLS.map(getToolAction)} primaryAction={toolsAction} />
       ) : (
-        <FloatingButton {...toolsAction} />
+        <FloatingButton {...(addMissingAction ?? toolsAction)} />
       )}
       {isSheetOpen && (
         <ToolsSheet

@@ -1,5 +1,6 @@
 import type { IconName } from "../../Components/AppIcon";
 import { WIDGET_PRESENTATIONS } from "../../Components/widgetPresentation";
+import type { MissingWidget } from "../../Model/Collection/filterWatches";
 import type { WidgetTool } from "../../Model/Collection/similarWidgets";
 import type { EditRequest } from "../../Model/Edits/applyEdit";
 import { DateOptionsDialog } from "./DateOptionsDialog";
@@ -59,17 +60,20 @@ export const DISPLAY_TOOLS: Tool[] = [
   },
 ];
 
-export const WIDGET_TOOLS: Tool[] = [
-  createWidgetTool("light", WIDGET_PRESENTATIONS.light),
-  createWidgetTool("stopwatch", WIDGET_PRESENTATIONS.stopwatch),
-  {
-    ...WIDGET_PRESENTATIONS.date,
-    start: (context) =>
-      context.stores.overlay
-        .getState()
-        .showDialog(<DateOptionsDialog onChoose={(widget) => startWidgetEdit(context, widget)} />),
-  },
-  createWidgetTool("digitalTime", WIDGET_PRESENTATIONS.digitalTime),
-  createWidgetTool("batteries", { label: "Batteries", icon: WIDGET_PRESENTATIONS.watchBattery.icon }),
-  createWidgetTool("temperature", WIDGET_PRESENTATIONS.temperature),
-];
+const DATE_TOOL: Tool = {
+  ...WIDGET_PRESENTATIONS.date,
+  start: (context) =>
+    context.stores.overlay
+      .getState()
+      .showDialog(<DateOptionsDialog onChoose={(widget) => startWidgetEdit(context, widget)} />),
+};
+
+/** In the order of the Tools sheet. The date tool asks whether to add the day too. */
+export const TOOLS_BY_WIDGET = {
+  light: createWidgetTool("light", WIDGET_PRESENTATIONS.light),
+  stopwatch: createWidgetTool("stopwatch", WIDGET_PRESENTATIONS.stopwatch),
+  date: DATE_TOOL,
+  digitalTime: createWidgetTool("digitalTime", WIDGET_PRESENTATIONS.digitalTime),
+  batteries: createWidgetTool("batteries", { label: "Batteries", icon: WIDGET_PRESENTATIONS.watchBattery.icon }),
+  temperature: createWidgetTool("temperature", WIDGET_PRESENTATIONS.temperature),
+} satisfies Record<MissingWidget, Tool>;
