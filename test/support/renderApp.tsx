@@ -1,5 +1,5 @@
 /** Renders the whole app on stand-ins, and drives it by what a user sees. */
-import { fireEvent, render, screen, within } from "@testing-library/react-native";
+import { fireEvent, render, screen, waitFor, within } from "@testing-library/react-native";
 import { computeSha1, readWidgetFont } from "../../dev/node/nodeRuntime";
 import { createStandIns, type StandIns } from "../../dev/standIns/createStandIns";
 import { App } from "../../src/App";
@@ -61,7 +61,12 @@ export async function selectWatches(firstName: string, ...otherNames: string[]):
 
 /** Queries inside the dialog or sheet with that title. */
 export async function findDialog(title: string | RegExp) {
-  return within(await screen.findByLabelText(title));
+  // A dialog is not one accessibility element, so a role query does not find it.
+  return waitFor(() => {
+    const dialog = screen.getAllByLabelText(title).find((element) => element.props.role === "dialog");
+    if (!dialog) throw new Error(`No dialog has the title ${title}`);
+    return within(dialog);
+  });
 }
 
 export async function startTool(label: string): Promise<void> {
