@@ -5,7 +5,11 @@ import type { FileChange } from "../Operations/OperationPlan";
 import type { Workspace } from "../Workspace";
 import type { ImageAsset } from "./ImageAsset";
 
-export type HashedFile = Pick<ImageAsset, "path" | "hash">;
+export interface HashedFile {
+  path: string;
+  /** The SHA-1, or null for a file that must not exist. */
+  hash: string | null;
+}
 
 /**
  * Proves again, during the run, what a cleanup plan relies on: the user may have left the review open and worked in
@@ -22,7 +26,7 @@ export class RunVerifier {
     return (this.usage ??= readResourceUsage(this.workspace));
   }
 
-  /** Skips the item with `cause` unless each file exists and has its hash. */
+  /** Skips the item with `cause` unless each file still has its hash. */
   async assertUnchanged(files: HashedFile[], cause: string): Promise<void> {
     for (const { path, hash } of files) {
       const currentHash = this.hashesByPath.get(path) ?? this.readHash(path);
@@ -32,7 +36,7 @@ export class RunVerifier {
   }
 
   /** The change that deletes `image`. Skips the item if a face has come to use it. */
-  async prepareImageDeletion({ path, hash }: HashedFile): Promise<FileChange> {
+  async prepareImageDeletion({ path, hash }: ImageAsset): Promise<FileChange> {
     const usage = await this.readUsage();
     const resource = usage.catalog.find(path);
     if (!resource) throw new SkipError("notApplicable", "Already gone");

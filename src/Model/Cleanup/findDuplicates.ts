@@ -53,8 +53,11 @@ async function compareFace(workspace: Workspace, catalog: ResourceCatalog, face:
   const sourceHashes = await readSourceHashes(workspace, face);
   const contentHash = await computeInstalledContentHash(workspace, catalog, face);
   if (contentHash === null) throw new Error(`Face "${face.id}" is protected or unreadable and has no content hash`);
-  const files = [{ path: face.path, hash: sourceHashes.definition }];
-  if (sourceHashes.script) files.push({ path: getPartPath(face.id, "script"), hash: sourceHashes.script });
+  const files: HashedFile[] = [
+    { path: face.path, hash: sourceHashes.definition },
+    // A failed listing of the scripts can look like an empty one, so a script's absence is verified by name too.
+    { path: getPartPath(face.id, "script"), hash: sourceHashes.script ?? null },
+  ];
   for (const resource of (await resolveResources(catalog, face)).resources) {
     files.push({ path: resource.path, hash: await catalog.getHash(resource) });
   }

@@ -32,12 +32,13 @@ export const planDuplicates: Planner<DuplicatesPlan> = async (workspace, _ids, c
     };
   }
 
+  const items = groups.flatMap(({ kept, copies }) => copies.map((copy) => planCopy(kept, copy)));
   return {
     action: "deleteDuplicates",
     label: "Delete duplicates",
-    items: groups.flatMap(({ kept, copies }) => copies.map((copy) => planCopy(kept, copy))),
+    items,
     skipped,
     groups,
-    keepsDeletedImages: keepsDeletedImages(workspace),
+    keepsDeletedImages: items.some((item) => item.releasedResources?.length) && keepsDeletedImages(workspace),
   };
 };

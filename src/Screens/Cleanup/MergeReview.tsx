@@ -27,24 +27,24 @@ interface MergeRowProps {
   onToggle(): void;
 }
 
-/** A face with one of the images that it gives up, or a copy that no face uses. */
+/** A face with the largest image that it gives up, or a copy that no face uses. */
 function MergeRow({ item, copies, ...checkbox }: MergeRowProps): ReactElement | null {
   const face = useFace(item.id);
-  const [firstCopy] = copies;
-  if (!firstCopy) return null;
+  const [largestCopy] = [...copies].sort((left, right) => right.sizeBytes - left.sizeBytes);
+  if (!largestCopy) return null;
   const picture = face ? (
     <View>
       <WatchThumbnail face={face} size={REVIEW_PICTURE_SIZE} />
       <View style={styles.inset}>
-        <ImageThumbnail image={firstCopy} size={INSET_PICTURE_SIZE} />
+        <ImageThumbnail image={largestCopy} size={INSET_PICTURE_SIZE} />
       </View>
     </View>
   ) : (
-    <ImageThumbnail image={firstCopy} size={REVIEW_PICTURE_SIZE} />
+    <ImageThumbnail image={largestCopy} size={REVIEW_PICTURE_SIZE} />
   );
   const detail = face
     ? `${formatCount(copies.length, "image")} · ${getTotalSize(copies)}`
-    : `Unused copy of ${getFileName(firstCopy.keptPath)}`;
+    : `Unused copy of ${getFileName(largestCopy.keptPath)}`;
   return <ReviewRow picture={picture} title={item.title} detail={detail} {...checkbox} />;
 }
 

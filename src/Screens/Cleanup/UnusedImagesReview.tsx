@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import type { UnusedImagesPlan } from "../../Model/Cleanup/planUnusedImages";
 import { sumBy } from "../../Model/collections";
 import { formatSize } from "../../Model/formatText";
-import { getFileName } from "../../Services/paths";
+import { getExtension, getFileName } from "../../Services/paths";
 import type { ConfirmBodyProps } from "../../State/OperationRequest";
 import { ImageThumbnail } from "./ImageThumbnail";
 import { ReviewList } from "./ReviewList";
@@ -24,7 +24,7 @@ export function UnusedImagesReview({
         <ReviewRow
           picture={<ImageThumbnail image={image} size={REVIEW_PICTURE_SIZE} />}
           title={getFileName(image.path)}
-          detail={`Unused · ${formatSize(image.sizeBytes)}`}
+          detail={`${getExtension(image.path).slice(1).toUpperCase()} · ${formatSize(image.sizeBytes)}`}
           isIncluded={!excludedIds.has(image.path)}
           onToggle={() => toggleItem(image.path)}
         />

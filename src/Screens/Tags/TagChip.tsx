@@ -26,7 +26,9 @@ export function TagChip({ choice, coverage, selectedCount, onPress }: TagChipPro
     some: { color: tagColor, borderColor: tagColor },
     none: { color: palette.secondaryText, borderColor: palette.divider },
   }[coverage];
-  const share = coverage === "some" ? `${choice.watchCount} of ${selectedCount}` : undefined;
+  const watchCount = { all: selectedCount, some: choice.watchCount, none: 0 }[coverage];
+  // The count stays through every state, so that the chips do not reflow between two taps.
+  const share = choice.initialCoverage === "some" ? `${watchCount} of ${selectedCount}` : undefined;
   return (
     <Pressable
       role="checkbox"

@@ -4,7 +4,7 @@ import { TextInput } from "react-native-paper";
 import { AppButton } from "../../Components/AppButton";
 import { AppDialog } from "../../Components/AppDialog";
 import { FormTextField } from "../../Components/FormTextField";
-import { MIN_TOUCH_SIZE, useAppTheme } from "../../Components/theme";
+import { MIN_TOUCH_SIZE } from "../../Components/theme";
 import { SecondaryText } from "../../Components/Typography";
 import { MAX_TAG_COUNT, MAX_TAG_LENGTH, type TagChanges } from "../../Model/Edits/editTags";
 import { formatWatchCount } from "../../Model/formatText";
@@ -17,7 +17,6 @@ import { useTagForm } from "./useTagForm";
 const CHIP_PAGE_SIZE = 40;
 
 export function TagEditorDialog({ watchIds }: { watchIds: string[] }): ReactElement | null {
-  const { palette } = useAppTheme();
   const { control, choices, changes, isDirty, toggleChoice, addTypedTag, submit } = useTagForm(watchIds);
   const hideDialog = useOverlay((state) => state.hideDialog);
   const startOperation = useOperation((state) => state.start);
@@ -62,7 +61,6 @@ export function TagEditorDialog({ watchIds }: { watchIds: string[] }): ReactElem
         returnKeyType="done"
         submitBehavior="submit"
         onSubmitEditing={addTypedTag}
-        theme={{ colors: { background: palette.dialog } }}
         right={
           <TextInput.Icon icon="plus" accessibilityLabel="Add tag" style={styles.addButton} onPress={addTypedTag} />
         }

@@ -19,7 +19,7 @@ const PREVIEWED_TITLE_COUNT = 6;
 function describeDeletion({ items, imageCount, sizeBytes, blockingTitle }: DeletePlan): string {
   const [watches, users] = items.length === 1 ? [`“${items[0]?.title}”`, "it uses"] : ["the watches", "they use"];
   const images = imageCount > 0 ? ` and ${formatCount(imageCount, "image")} that only ${users}` : "";
-  const summary = `This deletes ${watches}${images}: ${formatSize(sizeBytes)}.`;
+  const summary = `This deletes ${watches}${images} (${formatSize(sizeBytes)}).`;
   return blockingTitle ? `${summary} Images stay, because “${blockingTitle}” can't be read and may use them.` : summary;
 }
 
@@ -33,7 +33,7 @@ export function createDeleteRequest(ids: string[]): OperationRequest<DeletePlan>
       verb: "Delete",
       isDestructive: true,
       changesInstalledWatches: true,
-      getMessage: (plan) => `${describeDeletion(plan)} ${describeUndoRetention(plan)}`,
+      getMessage: (plan) => `${describeDeletion(plan)}\n\n${describeUndoRetention(plan)}`,
     },
   };
 }
