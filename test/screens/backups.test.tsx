@@ -203,8 +203,17 @@ describe("the backup browser", () => {
     await renderBackupsTab([{ title: "Locked", root: PROTECTED_ROOT }]);
     await pressButton(/^Browse/);
     await pressText("Locked");
-    await screen.findByText("Protected watches can't be installed from a backup");
+    await screen.findByText("A backup can't install protected watches");
     expect(screen.getByRole("button", { name: "Install" })).toBeDisabled();
+  });
+
+  test("keeps the toast off the Install button", async () => {
+    await renderBackupsTab();
+    await pressButton(/^Save a copy/);
+    await screen.findByText("Copy saved");
+    await pressButton(/^Browse/);
+    await pressText("Diver");
+    expect(screen.queryByText("Copy saved")).toBeNull();
   });
 
   test("says so when the file is gone", async () => {

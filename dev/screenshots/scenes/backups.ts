@@ -24,7 +24,7 @@ async function addBackups(app: AppPage): Promise<void> {
     bundle.file("documents/Backups/backup-1.zip", backup);
     bundle.file("documents/Backups/backup-2.zip", await createSampleBackup(bundle, 3, 40));
     bundle.file("documents/Backups/backup-20240309-1405.zip", backup.subarray(0, 900_000), {
-      date: new Date(Date.now() - 9 * DAY_MS),
+      date: bundle.file("posts/posts.json")?.date,
     });
     await route.fulfill({ body: await bundle.generateAsync({ type: "nodebuffer" }) });
   });

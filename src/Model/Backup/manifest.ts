@@ -8,7 +8,7 @@ export const MAX_WATCH_COUNT = 20_000;
 const manifestSchema = z.object({
   version: z.literal(1),
   /** Written as ISO 8601. Epoch milliseconds are read too. */
-  createdAt: z.union([z.string(), z.number()]).pipe(z.coerce.date()),
+  createdAt: z.string().or(z.number()).pipe(z.coerce.date()),
   /** In the order of the collection, top first. `file` is relative to the manifest. */
   watches: z
     .array(z.object({ file: z.string().min(1), title: z.string(), tags: z.array(z.string()) }))

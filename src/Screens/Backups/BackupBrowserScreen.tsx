@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { useStore } from "zustand";
 import { Page } from "../../Components/Page";
 import { SelectionHeader } from "../../Components/Selection/SelectionHeader";
@@ -9,6 +9,7 @@ import { openBackup } from "../../Model/Backup/openBackup";
 import { describeError } from "../../Model/errors";
 import { useStoredData } from "../../State/collectionHooks";
 import { createSelectionStore, type SelectionStore } from "../../State/selectionStore";
+import { useOverlay } from "../../State/storeHooks";
 import type { ScreenProps } from "../routes";
 import { BackupGrid } from "./BackupGrid";
 import { BackupsGate } from "./BackupsGate";
@@ -35,6 +36,11 @@ function BackupContent({ fileName, selection }: { fileName: string; selection: S
 export function BackupBrowserScreen({ route }: ScreenProps<"BackupBrowser">): ReactElement {
   const [selection] = useState(createSelectionStore);
   const isSelecting = useStore(selection, (state) => state.isActive);
+  const hideToast = useOverlay((state) => state.hideToast);
+  // A toast moves up only for the home screen's selection. Here it would cover the Install button.
+  useEffect(() => {
+    if (isSelecting) hideToast();
+  }, [isSelecting, hideToast]);
   return (
     <Page title="Backup" header={isSelecting ? <SelectionHeader selection={selection} /> : undefined}>
       <BackupsGate>

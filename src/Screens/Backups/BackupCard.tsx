@@ -127,7 +127,7 @@ const styles = StyleSheet.create({
     margin: 0,
     marginRight: -8,
   },
-  pictures: { flexDirection: "row", alignItems: "center", gap: 6 },
+  pictures: { flexDirection: "row", alignItems: "center", gap: 4 },
   damage: { flexDirection: "row", alignItems: "center", gap: 8 },
   actions: { flexDirection: "row", flexWrap: "wrap", gap: 4, marginLeft: -8 },
   browseButton: { marginLeft: "auto" },

@@ -36,7 +36,7 @@ function InstallControls({ files, selection }: { files: GridFile[]; selection: S
     <>
       {installableCount < orderById.size && (
         <View style={styles.notice}>
-          <Notice icon="lock" text="Protected watches can't be installed from a backup" />
+          <Notice icon="lock" text="A backup can't install protected watches" />
         </View>
       )}
       <SelectionBar

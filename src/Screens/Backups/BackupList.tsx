@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { AccessNotice } from "../../Components/AccessNotice";
 import { AppButton, type ButtonAction } from "../../Components/AppButton";
 import { AppIcon } from "../../Components/AppIcon";
 import { PAGE_PADDING } from "../../Components/theme";
@@ -33,7 +32,6 @@ export function BackupList({ backups, createAction, importAction }: BackupListPr
         <AppButton isCompact {...createAction} style={styles.action} />
         <AppButton isCompact mode="outlined" {...importAction} style={styles.action} />
       </View>
-      <AccessNotice />
       <View style={styles.hint}>
         <AppIcon name="information-outline" size={20} />
         <SecondaryText style={styles.hintText}>

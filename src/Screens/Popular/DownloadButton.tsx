@@ -20,7 +20,7 @@ function DownloadProgress({ title, fraction }: { title: string; fraction: number
       aria-valuenow={percent}
       style={[styles.track, { backgroundColor: palette.card, borderColor: palette.primary }]}
     >
-      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: palette.primaryContainer }]} />
+      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: palette.primary }]} />
       <Text variant="labelLarge" style={{ color: palette.onPrimaryContainer }}>
         {percent > 0 ? `${percent}%` : "Downloading…"}
       </Text>
@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     overflow: "hidden",
   },
-  fill: { position: "absolute", top: 0, bottom: 0, left: 0 },
+  fill: { position: "absolute", top: 0, bottom: 0, left: 0, opacity: 0.3 },
 });
