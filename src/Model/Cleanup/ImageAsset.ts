@@ -1,6 +1,5 @@
-import { isAccessLost } from "../../Services/StorageError";
 import { getDirectory, getExtension } from "../../Services/paths";
-import { readResourceUsage, type ResourceUsage } from "../Collection/readResourceUsage";
+import { assertListingComplete, readResourceUsage, type ResourceUsage } from "../Collection/readResourceUsage";
 import type { Resource } from "../Collection/ResourceCatalog";
 import { getImagePath } from "../Collection/ResourceLookup";
 import { UserError } from "../errors";
@@ -20,14 +19,6 @@ export interface ImageAsset {
 /** Cleanup leaves every other file alone, such as ".nomedia" and the protected ".ppng". */
 const IMAGE_EXTENSIONS = [".png", ".jpg", ".jpeg", ".gif", ".webp"];
 
-/** A listing that hides files would make cleanup report that there is nothing to clean. */
-async function verifyImagesListing({ host }: Workspace): Promise<void> {
-  await host.verifyListing(IMAGES_DIRECTORY).catch((error: unknown) => {
-    if (isAccessLost(error)) throw error;
-    throw new UserError("The images folder can't be listed in full. The file manager may be hiding some files.");
-  });
-}
-
 async function assertUsedImagesListed({ host, index }: Workspace, { catalog }: ResourceUsage): Promise<void> {
   const usedNames = new Set(index.getFaces().flatMap((face) => face.imageRefs));
   await forEachConcurrently([...usedNames], host.concurrency, async (name) => {
@@ -40,7 +31,8 @@ async function assertUsedImagesListed({ host, index }: Workspace, { catalog }: R
 
 /** The usage of all resources, and the images among them in path order. Rejects with a UserError without proof. */
 export async function readImageUsage(workspace: Workspace): Promise<{ usage: ResourceUsage; images: Resource[] }> {
-  await verifyImagesListing(workspace);
+  // A listing that hides files would make cleanup report that there is nothing to clean.
+  await assertListingComplete(workspace, IMAGES_DIRECTORY);
   const usage = await readResourceUsage(workspace);
   await assertUsedImagesListed(workspace, usage);
   const images = usage.catalog.files

@@ -1,6 +1,6 @@
 import { computeInstalledContentHash } from "../Collection/contentHash";
 import { resolveResources } from "../Collection/readInstalledWatch";
-import type { ResourceCatalog } from "../Collection/ResourceCatalog";
+import { ResourceCatalog } from "../Collection/ResourceCatalog";
 import { getDisplayName, type WatchFace } from "../Collection/WatchFace";
 import { groupItems } from "../collections";
 import { forEachConcurrently } from "../forEachConcurrently";
@@ -67,9 +67,9 @@ async function compareFace(workspace: Workspace, catalog: ResourceCatalog, face:
 /** Groups the faces with equal content. `skipped` holds the candidates that could not be read. */
 export async function findDuplicates(
   workspace: Workspace,
-  catalog: ResourceCatalog,
   control: OperationControl,
 ): Promise<{ groups: DuplicateGroup[]; skipped: SkippedItem[] }> {
+  const catalog = await ResourceCatalog.load(workspace);
   const candidates = await findCandidates(workspace, catalog);
   const labels = candidates.map((face) => ({ id: face.id, title: getDisplayName(face), face }));
   const { values, skipped } = await inspectItems(workspace, labels, control, ({ face }) =>

@@ -1,8 +1,7 @@
-import { ResourceCatalog } from "../Collection/ResourceCatalog";
 import { getDisplayName } from "../Collection/WatchFace";
 import { keepsDeletedImages } from "../Operations/history";
 import type { OperationPlan, PlannedItem, Planner } from "../Operations/OperationPlan";
-import { findUsedImages, prepareFaceDeletion } from "../Organize/faceDeletion";
+import { isImageFile, prepareFaceDeletion } from "../Organize/faceDeletion";
 import { findDuplicates, type ComparedFace, type DuplicateGroup } from "./findDuplicates";
 import { RunVerifier } from "./RunVerifier";
 
@@ -14,8 +13,7 @@ export interface DuplicatesPlan extends OperationPlan {
 
 /** Deletes all but the newest of each group of equal faces. It acts on the whole collection and ignores the ids. */
 export const planDuplicates: Planner<DuplicatesPlan> = async (workspace, _ids, control) => {
-  const catalog = await ResourceCatalog.load(workspace);
-  const { groups, skipped } = await findDuplicates(workspace, catalog, control);
+  const { groups, skipped } = await findDuplicates(workspace, control);
   const verifier = new RunVerifier(workspace);
 
   function planCopy(kept: ComparedFace, { face, files, sourceHashes }: ComparedFace): PlannedItem {
@@ -23,7 +21,9 @@ export const planDuplicates: Planner<DuplicatesPlan> = async (workspace, _ids, c
     return {
       id: face.id,
       title: getDisplayName(face),
-      releasedResources: findUsedImages(catalog, face).filter((image) => !keptPaths.has(image.path)),
+      releasedResources: files
+        .filter((file) => isImageFile(file) && !keptPaths.has(file.path))
+        .map(({ path }) => ({ path })),
       async prepareChanges() {
         await verifier.assertUnchanged(kept.files, "The copy to keep has changed or was removed in the meantime");
         await verifier.assertUnchanged(files, "The watch has changed or was removed in the meantime");

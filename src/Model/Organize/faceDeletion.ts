@@ -1,7 +1,6 @@
 /** The deletion of one face, as Delete and Duplicates both do it. */
 import { getDirectory } from "../../Services/paths";
 import { readIfPresent } from "../../Services/storageQueries";
-import type { Resource, ResourceCatalog } from "../Collection/ResourceCatalog";
 import type { WatchFace } from "../Collection/WatchFace";
 import { SkipError } from "../errors";
 import { MAX_DEFINITION_BYTES } from "../Format/definition";
@@ -51,7 +50,7 @@ export async function prepareFaceDeletion(
   return changes;
 }
 
-/** Fonts and sounds are left out: the host app offers its stock ones to every new face. */
-export function findUsedImages(catalog: ResourceCatalog, face: WatchFace): Resource[] {
-  return catalog.findUsedFiles(face).filter(({ path }) => getDirectory(path) === IMAGES_DIRECTORY);
+/** Fonts and sounds stay when their last face is deleted: the host app offers its stock ones to every new face. */
+export function isImageFile({ path }: { path: string }): boolean {
+  return getDirectory(path) === IMAGES_DIRECTORY;
 }

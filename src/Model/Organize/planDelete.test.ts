@@ -1,5 +1,6 @@
 import { createTextLayer, PROTECTED_ROOT, toBytes, writeInstalledFace } from "../../../test/support/faces";
 import { describeFaultSweep } from "../../../test/support/faultSweep";
+import { hideFiles } from "../../../test/support/hideFiles";
 import { createImageFace, listFileNames, TRUNCATED_DEFINITION } from "../../../test/support/imageFaces";
 import { createWorkspace, readTree, runOperation, undoOperation } from "../../../test/support/workspace";
 import { StorageError } from "../../Services/StorageError";
@@ -44,6 +45,14 @@ test("keeps an image that a face came to use after the plan", async () => {
   await writeInstalledFace(host, "u9.xml", createImageFace({ "a.png": "a" }));
   await executePlan(workspace, plan);
   expect(await listFileNames(host, "images")).toEqual(["a.png"]);
+});
+
+test("says that the images were kept when the listing hides them", async () => {
+  const { workspace, host } = await createWorkspace([createImageFace({ ".img1.png": "dial" })]);
+  hideFiles(host, "images", /^\./);
+  jest.spyOn(host, "verifyListing").mockRejectedValue(new StorageError("failed", "", "dot-files are hidden"));
+  const { notes } = await runOperation(workspace, planDelete);
+  expect(notes).toMatchObject([{ note: expect.stringContaining("Images were kept") }]);
 });
 
 test("keeps fonts", async () => {
