@@ -45,7 +45,11 @@ export class NodeStorage implements LocalStorage {
   }
 
   read(path: string): Promise<Uint8Array> {
-    return this.access(path, (absolutePath) => fs.readFile(absolutePath));
+    return this.access(path, async (absolutePath) => {
+      // The phone has no Buffer, and jszip would copy one byte by byte.
+      const { buffer, byteOffset, length } = await fs.readFile(absolutePath);
+      return new Uint8Array(buffer, byteOffset, length);
+    });
   }
 
   readRange(path: string, offset: number, byteCount: number): Promise<Uint8Array> {

@@ -1,4 +1,4 @@
-import { isTimeSliceOver, yieldThread } from "./timeSlice";
+import { isTimeSliceOver, yieldThread } from "../Services/timeSlice";
 
 /**
  * Calls `processItem` for each item, in order, with at most `concurrency` calls in flight. After a rejection it starts

@@ -84,12 +84,12 @@ export class ZipReader {
     return [...this.objectsByName.keys()];
   }
 
-  /** Extracts an entry and checks its CRC. Each entry may be extracted once. */
-  async extract(name: string): Promise<Uint8Array> {
+  /** Extracts an entry and checks its CRC, unless `isVerified`. Each entry may be extracted once. */
+  async extract(name: string, isVerified: boolean = false): Promise<Uint8Array> {
     const stream = this.objectsByName.get(name)?.internalStream("uint8array");
     // The bound keeps a false declared size from exhausting memory.
     const content = stream && (await collectZipStream(stream, this.remainingByteCount).catch(() => undefined));
-    if (!content || !this.declaredChecksums.has(`${content.length}:${CRC32.buf(content)}`)) {
+    if (!content || !(isVerified || this.declaredChecksums.has(`${content.length}:${CRC32.buf(content)}`))) {
       throw new UserError(`The file is damaged: ${name} fails its checksum`);
     }
     this.remainingByteCount -= content.length;

@@ -105,17 +105,20 @@ export async function readArchiveSummary(content: Uint8Array): Promise<ArchiveSu
   };
 }
 
-/** Extracts and checks the whole face. Rejects with a UserError that names the cause. */
-export async function readArchive(content: Uint8Array): Promise<WatchFiles> {
+/**
+ * Extracts and checks the whole face. Rejects with a UserError that names the cause. `isVerified` skips the checksums,
+ * for bytes that have passed them before.
+ */
+export async function readArchive(content: Uint8Array, isVerified: boolean = false): Promise<WatchFiles> {
   const zip = await ZipReader.open(content);
   const { partEntries, resourceEntries } = findLayout(zip);
   const files: WatchFiles = { parts: {}, resources: new Map() };
   for (const part of WATCH_PART_NAMES) {
     const entryName = partEntries[part];
-    if (entryName) files.parts[part] = await zip.extract(entryName);
+    if (entryName) files.parts[part] = await zip.extract(entryName, isVerified);
   }
   await forEachConcurrently([...resourceEntries], 1, async ([path, entryName]) => {
-    files.resources.set(path, await zip.extract(entryName));
+    files.resources.set(path, await zip.extract(entryName, isVerified));
   });
   return files;
 }

@@ -1,5 +1,5 @@
 import type JSZip from "jszip";
-import { isTimeSliceOver, yieldThread } from "../timeSlice";
+import { isTimeSliceOver, yieldThread } from "../../Services/timeSlice";
 
 /**
  * Runs a jszip stream to its end. jszip schedules its chunks with setImmediate, which is a microtask in React Native,

@@ -4,8 +4,9 @@ import { parseTitle } from "../Format/title";
 import { MAX_ARCHIVE_BYTES } from "../Format/ZipReader";
 import type { ItemLabel, Planner } from "../Operations/OperationPlan";
 import { planItems } from "../Operations/planOperation";
+import type { Workspace } from "../Workspace";
 import { getFallbackTitle, type ExternalWatchDetails, type ExternalWatchFile } from "./ExternalWatchFile";
-import { planInstall } from "./planInstall";
+import { planInstall, type InstallSource } from "./planInstall";
 import type { FolderFile } from "./watchFolders";
 
 /** A file with its details, if the grid has read them. */
@@ -28,12 +29,25 @@ function selectFiles<File extends DescribedFile>(files: File[], ids: string[]): 
     }));
 }
 
+/** A large install reads each file twice. SHA-1 runs natively, so it replaces the CRC pass of the second read. */
+function createArchiveReader({ computeSha1 }: Workspace, file: ExternalWatchFile): InstallSource["readFiles"] {
+  let verifiedHash: string | null = null;
+  return async () => {
+    const content = await file.readContent();
+    const hash = await computeSha1(content);
+    if (hash !== (verifiedHash ?? hash)) throw new SkipError("failed", "The file has changed in the meantime");
+    const files = await readArchive(content, verifiedHash !== null);
+    verifiedHash = hash;
+    return files;
+  };
+}
+
 /** Installs those of `files` that the operation's ids name, in the order of the ids. */
 export function createFileInstallPlanner(files: DescribedFile[]): Planner {
   return (workspace, ids, control) => {
     const sources = selectFiles(files, ids).map((file) => ({
       ...file,
-      readFiles: async () => readArchive(await file.readContent()),
+      readFiles: createArchiveReader(workspace, file),
     }));
     return planInstall(workspace, sources, control);
   };

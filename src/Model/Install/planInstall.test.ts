@@ -1,8 +1,10 @@
 import {
   createArchive,
+  createArchiveEntries,
   createDefinitionSource,
   createImageLayer,
   createTextLayer,
+  createZip,
   PROTECTED_ROOT,
 } from "../../../test/support/faces";
 import { createWorkspace, installArchives, readText, readTree } from "../../../test/support/workspace";
@@ -209,6 +211,19 @@ test("writes a reused image again if it was deleted after planning", async () =>
   await host.delete("images/dial.png");
   await executePlan(workspace, plan);
   expect(await readText(host, "images/dial.png")).toBe("same");
+});
+
+test("skips a large file that was replaced after planning", async () => {
+  const { workspace } = await createWorkspace();
+  const createLargeArchive = (title) =>
+    createZip(createArchiveEntries(createImageFace(title, "a.png", new Uint8Array(33 * 2 ** 20))), "STORE");
+  await workspace.documents.write("SD watches/a.watch", await createLargeArchive("A"));
+  const files = await listFolderFiles(workspace, "sd", true);
+  const plan = await planOperation(workspace, createFileInstallPlanner(files), [files[0].id]);
+  await workspace.documents.write("SD watches/a.watch", await createArchive({ title: "B" }));
+  expect((await executePlan(workspace, plan)).skipped).toMatchObject([
+    { cause: "The file has changed in the meantime" },
+  ]);
 });
 
 describe("SD Watches", () => {

@@ -23,7 +23,7 @@ import { ResourceAllocator, type ResourceAllocation } from "./ResourceAllocator"
 
 /** A face to install, from a file, a backup or a photo. */
 export interface InstallSource extends ItemLabel {
-  /** Rejects with a UserError that names the cause. It may be called again when the face's turn comes. */
+  /** Rejects with a UserError that names the cause. A second call gives the same files, or rejects. */
   readFiles(): Promise<WatchFiles>;
 }
 
@@ -52,18 +52,9 @@ interface PlannedInstall {
   installedAt: number;
 }
 
-async function readFilesAgain(workspace: Workspace, { source, candidate }: PlannedInstall): Promise<WatchFiles> {
-  const files = await source.readFiles();
-  const currentCandidate = await describeCandidate(workspace, files);
-  if (JSON.stringify(currentCandidate) !== JSON.stringify(candidate)) {
-    throw new SkipError("failed", "The file has changed in the meantime");
-  }
-  return files;
-}
-
-async function prepareInstallChanges(workspace: Workspace, install: PlannedInstall): Promise<FileChange[]> {
+async function prepareInstallChanges(install: PlannedInstall): Promise<FileChange[]> {
   const { allocation, watchId, installedAt } = install;
-  const files = install.retainedFiles ?? (await readFilesAgain(workspace, install));
+  const files = install.retainedFiles ?? (await install.source.readFiles());
   const { source } = parseDefinition(rewriteReferences(parseArchiveDefinition(files), allocation.renames));
   const parts = { ...files.parts, definition: encodeText(source) };
 
@@ -83,12 +74,12 @@ async function prepareInstallChanges(workspace: Workspace, install: PlannedInsta
 }
 
 /** Binds `install` outside the planning closure, which would keep every unpacked face in memory. */
-function createItemPlan(workspace: Workspace, install: PlannedInstall): ItemPlan {
+function createItemPlan(install: PlannedInstall): ItemPlan {
   const [missingName] = install.allocation.missingImageNames;
   return {
     title: parseTitle(install.candidate.title).name || install.source.title,
     note: missingName && `The file lacks the image ${missingName}, so that layer stays empty`,
-    prepareChanges: () => prepareInstallChanges(workspace, install),
+    prepareChanges: () => prepareInstallChanges(install),
   };
 }
 
@@ -118,7 +109,7 @@ export async function planInstall(
     const allocation = await allocator.allocate(candidate);
     plannedFaceKeys.add(faceKey);
     unpackedBytes += sumBy([...Object.values(files.parts), ...files.resources.values()], (content) => content.length);
-    return createItemPlan(workspace, {
+    return createItemPlan({
       source,
       candidate,
       retainedFiles: unpackedBytes <= RETAINED_BYTES_LIMIT ? files : null,
