@@ -1,5 +1,6 @@
 import { getFileName, getPathKey } from "../paths";
 import { StorageError } from "../StorageError";
+import { isTimeSliceOver, yieldThread } from "../timeSlice";
 import type { FtpConnection } from "./FtpConnection";
 import { getFtpDirectory, isSafePath, resolveFtpPath } from "./ftpPaths";
 import { parseListLine, parseMlsdLine, type ListedEntry } from "./listingFormats";
@@ -7,7 +8,7 @@ import { isPositiveReply } from "./ReplyParser";
 
 type ListCommand = "MLSD -a" | "MLSD" | "LIST -a" | "LIST";
 
-/** A long listing yields the JavaScript thread after this many lines. */
+/** A long listing can yield the JavaScript thread after this many lines. */
 const LINES_PER_SLICE = 500;
 const LINE_FEED = 0x0a;
 
@@ -24,7 +25,7 @@ async function parseListing(directory: string, command: ListCommand, content: Ui
   const lines = decoder.decode(content).split(/\r?\n/);
   const entries: ListedEntry[] = [];
   for (const [index, line] of lines.entries()) {
-    if (index > 0 && index % LINES_PER_SLICE === 0) await new Promise((resolve) => setTimeout(resolve, 0));
+    if (index > 0 && index % LINES_PER_SLICE === 0 && isTimeSliceOver()) await yieldThread();
     if (/^(total \d+)?\s*$/.test(line)) continue;
     const entry = command.startsWith("MLSD") ? parseMlsdLine(line) : parseListLine(line);
     // Skipping the line would make a file look absent.

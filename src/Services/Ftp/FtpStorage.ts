@@ -1,7 +1,7 @@
 import type { FileEntry, FileStorage } from "../FileStorage";
 import { Mutex } from "../Mutex";
 import { getDirectory } from "../paths";
-import { isAccessLost, isNotFound, StorageError } from "../StorageError";
+import { isNotFound, rethrowIfAccessLost, StorageError } from "../StorageError";
 import type { FtpClient, FtpLogin } from "./FtpClient";
 import { FtpConnectionPool } from "./FtpConnectionPool";
 import { DOT_PROBE_FILE_NAME, getFtpDirectory, PROBE_FILE_NAME, resolveFtpPath } from "./ftpPaths";
@@ -18,10 +18,6 @@ export interface FtpStorageOptions {
 
 function isProbe({ name }: FileEntry): boolean {
   return name === PROBE_FILE_NAME || name === DOT_PROBE_FILE_NAME;
-}
-
-function rethrowIfAccessLost(error: unknown): void {
-  if (isAccessLost(error)) throw error;
 }
 
 async function putWithParents(client: FtpClient, path: string, content: Uint8Array): Promise<void> {
