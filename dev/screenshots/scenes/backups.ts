@@ -67,6 +67,20 @@ export const SCENES: Scene[] = [
     },
   },
   {
+    name: "backups-cancel",
+    scenarios: ["premium", "largeCollection"],
+    async run(app, capture) {
+      await app.openTab("Backups");
+      await app.tapButton("Create backup");
+      await app.tapButton(/^Back up \d+$/);
+      await app.waitForText(/^\d+ of \d+$/);
+      await capture("1-progress");
+      await app.tapButton("Cancel");
+      await app.waitForText("Retry");
+      await capture("2-result");
+    },
+  },
+  {
     name: "backups-browse",
     scenarios: ["premium"],
     async run(app, capture) {
