@@ -5,7 +5,7 @@ import { chromium, type Browser } from "playwright-core";
 const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
 function findChromium(): string {
-  const directories = (process.env.PATH ?? "").split(path.delimiter);
+  const directories: string[] = (process.env.PATH ?? "").split(path.delimiter);
   const candidates = EXECUTABLE_NAMES.flatMap((name) => directories.map((directory) => path.join(directory, name)));
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find((candidate) => fs.existsSync(candidate));
   if (!executablePath) throw new Error("Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.");

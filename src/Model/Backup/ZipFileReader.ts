@@ -13,7 +13,6 @@ import {
   type ZipEntry,
 } from "../Format/zipDirectory";
 import { splitRange } from "./byteRanges";
-import { computeNestedCrc32 } from "./checksum";
 
 /** Room for the largest backup after macOS has zipped it again, which doubles the entries. */
 const MAX_ENTRY_COUNT = 50_000;
@@ -69,14 +68,16 @@ export class ZipFileReader {
     return new ZipFileReader(storage, path, file.sizeBytes, getFingerprint(file), entries);
   }
 
-  /** Resolves to null if the entry is damaged. The caller limits the entry's declared sizes first. */
+  /**
+   * Resolves to null if the entry cannot be unpacked. The caller limits the entry's declared sizes first, and checks
+   * the content: a nested zip has checksums of its own, so a second pass over its bytes would add nothing.
+   */
   async readEntry(entry: ZipEntry): Promise<Uint8Array | null> {
     const { storage, path } = this;
     const headerSize = measureLocalHeader(await storage.readRange(path, entry.localHeaderOffset, LOCAL_HEADER_SIZE));
     if (headerSize === null) return null;
     const data = await storage.readRange(path, entry.localHeaderOffset + headerSize, entry.compressedSize);
     const isStored = entry.compressionMethod === COMPRESSION_METHODS.stored;
-    const content = isStored ? data : await inflateBounded(data, entry.expandedSize);
-    return content && (await computeNestedCrc32(content)) === entry.crc32 ? content : null;
+    return isStored ? data : inflateBounded(data, entry.expandedSize);
   }
 }

@@ -1,7 +1,7 @@
 import { Zip, type ZipInputFile } from "fflate";
 import { sumBy } from "../collections";
+import { computeCrc32 } from "../Format/computeCrc32";
 import { COMPRESSION_METHODS } from "../Format/zipDirectory";
-import { computeNestedCrc32 } from "./checksum";
 
 /**
  * Streams a zip of stored entries, and switches to ZIP64 past 4 GB. It uses fflate, because jszip holds every entry in
@@ -17,7 +17,7 @@ export class ZipFileWriter {
   constructor(private readonly append: (bytes: Uint8Array) => Promise<void>) {}
 
   async addEntry(name: string, content: Uint8Array): Promise<void> {
-    const crc = await computeNestedCrc32(content);
+    const crc = await computeCrc32(content);
     const file: ZipInputFile = { filename: name, size: content.length, crc, compression: COMPRESSION_METHODS.stored };
     this.zip.add(file);
     file.ondata?.(null, content as Uint8Array<ArrayBuffer>, true);

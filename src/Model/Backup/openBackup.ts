@@ -2,6 +2,7 @@ import type { LocalStorage } from "../../Services/FileStorage";
 import { getFileName, getPathKey } from "../../Services/paths";
 import { UserError } from "../errors";
 import { isSystemFile } from "../Format/archive";
+import { computeCrc32 } from "../Format/computeCrc32";
 import { WATCH_PARTS } from "../Format/hostLayout";
 import { COMPRESSION_METHODS, type ZipEntry } from "../Format/zipDirectory";
 import { MAX_ARCHIVE_BYTES } from "../Format/ZipReader";
@@ -74,7 +75,8 @@ export async function openBackup(storage: LocalStorage, path: string): Promise<O
   const [manifestEntry, ...otherManifests] = zip ? findEntriesNamed(zip, MANIFEST_NAME) : [];
   if (!zip || !manifestEntry || otherManifests.length > 0) throw new InvalidBackupError();
   const manifestContent = isReadable(manifestEntry, MAX_MANIFEST_BYTES) ? await zip.readEntry(manifestEntry) : null;
-  const manifest = manifestContent && decodeManifest(manifestContent);
+  const isIntact = manifestContent !== null && (await computeCrc32(manifestContent)) === manifestEntry.crc32;
+  const manifest = isIntact && decodeManifest(manifestContent);
   if (!manifest) throw new InvalidBackupError();
 
   const rootPrefix = getEntryKey(manifestEntry.name).slice(0, -MANIFEST_NAME.length);

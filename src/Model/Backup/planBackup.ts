@@ -4,7 +4,7 @@ import { scanCollection } from "../Collection/scanCollection";
 import { sumBy } from "../collections";
 import { UserError } from "../errors";
 import { assertArchiveSize } from "../Format/ZipReader";
-import type { OperationPlan, PlannedItem, Planner } from "../Operations/OperationPlan";
+import type { OperationPlan, Planner } from "../Operations/OperationPlan";
 import { planFaces } from "../Operations/planOperation";
 import { deletePartialBackup } from "./backupDirectory";
 import { BackupWriter } from "./BackupWriter";
@@ -35,13 +35,13 @@ export const planBackup: Planner<BackupPlan> = async (workspace, ids, control) =
     if (face.protected) protectedCount++;
     return {
       note: packer.describeGaps(face, missingNames),
-      async prepareChanges(this: PlannedItem) {
+      async prepareChanges(replaceNote) {
         stagedBackup.assertWritable();
         const { archive, note } = await packer.packFace(face);
         assertArchiveSize(archive.length);
         await writer.addWatch(face, archive);
         // A file can disappear after the plan, and the result must name that too.
-        this.note = note;
+        replaceNote(note);
         return [];
       },
     };

@@ -20,6 +20,7 @@ function getSizeKey(path: string, sizeBytes: number): string {
 /** The host's resources as listed at one moment. Hashes are computed on demand and cached across runs. */
 export class ResourceCatalog extends ResourceLookup<Resource> {
   private readonly resourcesBySizeKey: Map<string, Resource[]>;
+  private readonly lookupsByPath = new Map<string, Promise<FileEntry | null>>();
   private readonly hashesByPath = new Map<string, Promise<string>>();
 
   private constructor(
@@ -47,7 +48,9 @@ export class ResourceCatalog extends ResourceLookup<Resource> {
     if (listedResource || !isResourcePath(path) || !isSafeFileName(getFileName(path))) {
       return listedResource;
     }
-    const entry = await this.workspace.host.stat(path);
+    const lookup = this.lookupsByPath.get(path) ?? this.workspace.host.stat(path);
+    this.lookupsByPath.set(path, lookup);
+    const entry = await lookup;
     return entry ? { ...entry, path } : undefined;
   }
 

@@ -1,8 +1,8 @@
-import CRC32 from "crc-32";
 import JSZip from "jszip";
 import { sumBy } from "../collections";
 import { UserError } from "../errors";
 import { collectZipStream } from "./collectZipStream";
+import { computeCrc32 } from "./computeCrc32";
 import { findEndRecord, parseDirectory, type ZipEntry } from "./zipDirectory";
 
 export const MAX_ARCHIVE_BYTES = 100 * 1024 * 1024;
@@ -89,7 +89,7 @@ export class ZipReader {
     const stream = this.objectsByName.get(name)?.internalStream("uint8array");
     // The bound keeps a false declared size from exhausting memory.
     const content = stream && (await collectZipStream(stream, this.remainingByteCount).catch(() => undefined));
-    if (!content || !(isVerified || this.declaredChecksums.has(`${content.length}:${CRC32.buf(content)}`))) {
+    if (!content || !(isVerified || this.declaredChecksums.has(`${content.length}:${await computeCrc32(content)}`))) {
       throw new UserError(`The file is damaged: ${name} fails its checksum`);
     }
     this.remainingByteCount -= content.length;

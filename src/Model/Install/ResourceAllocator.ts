@@ -21,7 +21,7 @@ export interface ResourceAllocation {
   missingImageNames: string[];
 }
 
-const HASH_PREFIX_LENGTHS = [12, 40];
+const HASH_PREFIX_LENGTHS = [12, 40] as const;
 
 function isUsablePath(path: string): boolean {
   return isResourcePath(path) && isSafeFileName(getFileName(path));
@@ -32,6 +32,14 @@ function createHashedPath({ path, hash }: BundledResource, prefixLength: number)
   const extension = /^\.\w{1,8}$/.test(getExtension(path)) ? getExtension(path) : "";
   const prefix = hash.slice(0, prefixLength);
   return `${directory}/${directory === IMAGES_DIRECTORY ? createImageName(prefix, extension) : `wr-${prefix}${extension}`}`;
+}
+
+function canKeepName(path: string): boolean {
+  return isUsablePath(path) && !isCounterName(getFileName(path));
+}
+
+function getPreferredPath(resource: BundledResource): string {
+  return canKeepName(resource.path) ? resource.path : createHashedPath(resource, HASH_PREFIX_LENGTHS[0]);
 }
 
 function getContentKey({ path, hash }: BundledResource): string {
@@ -47,6 +55,8 @@ export class ResourceAllocator {
   constructor(private readonly catalog: ResourceCatalog) {}
 
   async allocate({ resources, references }: InstallCandidate): Promise<ResourceAllocation> {
+    // Names are chosen one after another, but over FTP it pays to look up the first choices together.
+    await Promise.all(resources.map((resource) => this.findOccupant(getPreferredPath(resource))));
     const bundle = new ResourceLookup(resources);
     const scriptFiles = new Set(bundle.findScriptFiles(references.scriptNames));
     const targetPaths = new Map<string, string>();
@@ -96,8 +106,7 @@ export class ResourceAllocator {
 
   private async choosePath(resource: BundledResource): Promise<string> {
     const { path, hash, sizeBytes } = resource;
-    const canKeepName = isUsablePath(path) && !isCounterName(getFileName(path));
-    const occupant = canKeepName ? await this.findOccupant(path) : undefined;
+    const occupant = canKeepName(path) ? await this.findOccupant(path) : undefined;
     if (occupant?.hash === hash) return occupant.path;
 
     const reusablePath =
@@ -106,7 +115,7 @@ export class ResourceAllocator {
     if (reusablePath && isUsablePath(reusablePath)) return reusablePath;
     // `font="X"` takes every fonts/X.*, so a font of another format takes the name too.
     const isFontNameTaken = path.startsWith(FONTS_DIRECTORY) && this.catalog.findFontFiles(getStem(path)).length > 0;
-    if (canKeepName && !occupant && !isFontNameTaken) return path;
+    if (canKeepName(path) && !occupant && !isFontNameTaken) return path;
 
     for (const hashedPath of HASH_PREFIX_LENGTHS.map((length) => createHashedPath(resource, length))) {
       const hashedOccupant = await this.findOccupant(hashedPath);

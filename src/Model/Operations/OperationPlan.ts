@@ -37,9 +37,10 @@ export interface ItemLabel {
 export interface PlannedItem extends ItemLabel {
   /**
    * Called when the item's turn comes, so that large content is in memory one item at a time. Changes are applied in
-   * order: resources before the definition that needs them. May reject with a SkipError.
+   * order: resources before the definition that needs them. May reject with a SkipError. `replaceNote` reports what has
+   * become known since the plan.
    */
-  prepareChanges(): Promise<FileChange[]>;
+  prepareChanges(replaceNote: (note: string | undefined) => void): Promise<FileChange[]>;
   releasedResources?: ReleasedResource[];
   /** A limit of the change that the user should know. */
   note?: string;
@@ -76,6 +77,8 @@ export interface OperationResult {
   notes: (ItemLabel & { note: string })[];
   /** Items that a lost connection or Cancel left undone. They are in `skipped` too. */
   remainingIds: string[];
+  /** Whether the user cancelled the run. */
+  wasCancelled?: boolean;
   /** The journal entry that `planUndo` takes, or null if no file changed. */
   operationId: number | null;
 }

@@ -171,3 +171,8 @@ test.each([
 ])("formats skips for the reasons %j as %j", (reasons, text) => {
   expect(formatResult({ action: "addWidget", updated: 2, skipped: reasons.map((reason) => ({ reason })) })).toBe(text);
 });
+
+test("does not call a cancelled run a failure", () => {
+  const result = { action: "addWidget", updated: 2, skipped: [{ reason: "failed" }], wasCancelled: true };
+  expect(formatResult(result)).toBe("Cancelled: 2 updated, 1 skipped");
+});

@@ -31,7 +31,7 @@ async function runItems(
       return;
     }
     try {
-      await runner.run(item, await item.prepareChanges());
+      await runner.run(item, await item.prepareChanges((note) => (item.note = note)));
     } catch (error) {
       errorsByItem.set(item, error);
       if (isAccessLost(error)) accessError = error;
@@ -100,6 +100,7 @@ export function executePlan(
       skipped: [...plan.skipped, ...failedItems.map((item) => createSkippedItem(item, errorsByItem.get(item)))],
       notes: runNote ? [...notes, { id: "", title: plan.label, note: runNote }] : notes,
       remainingIds: failedItems.filter((item) => isInterruption(errorsByItem.get(item))).map((item) => item.id),
+      wasCancelled: errors.includes(CANCELLED),
       operationId: runner.completedStepCount > 0 ? operationId : null,
     };
     await workspace.journal.finishOperation(operationId, result);

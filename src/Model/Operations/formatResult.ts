@@ -27,10 +27,11 @@ const PAST_PARTICIPLES: Record<string, string> = {
 };
 
 /** "2 updated, 1 skipped (protected)" when all skips share a reason; otherwise "5 updated, 2 skipped". */
-export function formatResult({ action, updated, skipped }: OperationResult): string {
+export function formatResult({ action, updated, skipped, wasCancelled }: OperationResult): string {
   const summary = `${updated} ${PAST_PARTICIPLES[action] ?? "updated"}`;
   const reason = skipped[0]?.reason;
   if (!reason) return summary;
+  if (wasCancelled) return `Cancelled: ${summary}, ${skipped.length} skipped`;
   const suffix = skipped.every((item) => item.reason === reason) ? ` (${REASON_LABELS[reason]})` : "";
   return `${summary}, ${skipped.length} skipped${suffix}`;
 }

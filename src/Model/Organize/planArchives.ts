@@ -3,7 +3,7 @@ import { resolveResources } from "../Collection/readInstalledWatch";
 import { getDisplayName } from "../Collection/WatchFace";
 import { FileNameAllocator, toSafeStem } from "../fileNames";
 import { ARCHIVE_EXTENSION } from "../Format/archive";
-import type { FileChange, OperationControl, OperationPlan, PlannedItem } from "../Operations/OperationPlan";
+import type { FileChange, OperationControl, OperationPlan } from "../Operations/OperationPlan";
 import { assertNotProtected, assertReadable, planFaces } from "../Operations/planOperation";
 import type { Workspace } from "../Workspace";
 
@@ -30,10 +30,10 @@ export async function planArchives(
     const { missingNames } = await resolveResources(packer.catalog, face);
     return {
       note: packer.describeGaps(face, missingNames),
-      async prepareChanges(this: PlannedItem) {
+      async prepareChanges(replaceNote) {
         const { archive, note } = await packer.packFace(face);
         // A file can disappear after the plan, and the result must name that too.
-        this.note = note;
+        replaceNote(note);
         return storeArchive({ watchId: face.id, fileName, content: archive });
       },
     };

@@ -4,7 +4,7 @@ import { FileNameAllocator, toSafeStem } from "../fileNames";
 import { ARCHIVE_EXTENSION, writeArchive, type WatchFiles } from "../Format/archive";
 import { planInstall } from "../Install/planInstall";
 import { FOLDER_DIRECTORIES } from "../Install/watchFolders";
-import type { FileChange, Planner } from "../Operations/OperationPlan";
+import type { FileChange, PlannedItem, Planner } from "../Operations/OperationPlan";
 import type { Workspace } from "../Workspace";
 
 async function prepareArchiveChange({ documents }: Workspace, title: string, files: WatchFiles): Promise<FileChange> {
@@ -19,11 +19,11 @@ export function createPhotoWatchPlanner(title: string, createFiles: () => Promis
   return async (workspace, _ids, control) => {
     const files = await createFiles();
     const plan = await planInstall(workspace, [{ id: "photoWatch", title, readFiles: async () => files }], control);
-    const items = plan.items.map((item) => ({
+    const items = plan.items.map((item): PlannedItem => ({
       ...item,
-      prepareChanges: async () => [
+      prepareChanges: async (replaceNote) => [
         await prepareArchiveChange(workspace, title, files),
-        ...(await item.prepareChanges()),
+        ...(await item.prepareChanges(replaceNote)),
       ],
     }));
     return { ...plan, action: "createPhotoWatch", label: "Create photo watch", items };
