@@ -2,6 +2,7 @@ import { statSync } from "node:fs";
 import fs from "node:fs/promises";
 import nodePath from "node:path";
 import { pathToFileURL } from "node:url";
+import { forEachConcurrently } from "../../src/Model/forEachConcurrently";
 import type { FileEntry, LocalStorage } from "../../src/Services/FileStorage";
 import { getFileName } from "../../src/Services/paths";
 import { StorageError } from "../../src/Services/StorageError";
@@ -28,8 +29,12 @@ export class NodeStorage implements LocalStorage {
 
   list(directory: string): Promise<FileEntry[]> {
     return this.access(directory, async (absolutePath) => {
-      const names = await fs.readdir(absolutePath);
-      return names.flatMap((name) => readEntry(`${absolutePath}/${name}`, name) ?? []);
+      const entries: FileEntry[] = [];
+      await forEachConcurrently(await fs.readdir(absolutePath), 1, (name) => {
+        const entry = readEntry(`${absolutePath}/${name}`, name);
+        if (entry) entries.push(entry);
+      });
+      return entries;
     });
   }
 

@@ -1,12 +1,12 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import type { ItemLabel } from "../../Model/Operations/OperationPlan";
 import { useFace } from "../../State/collectionHooks";
 import { useServices } from "../../State/storeHooks";
-import { AppButton } from "../AppButton";
 import { useAppTheme } from "../theme";
 import { SecondaryText, SectionTitle } from "../Typography";
+import { usePagedItems } from "../usePagedItems";
 import { WatchPicture, WatchThumbnail } from "../WatchPicture";
 
 const FIRST_PAGE_SIZE = 6;
@@ -53,13 +53,12 @@ export function ItemList<Item extends ItemLabel>({
   items,
   getDetail,
 }: ItemListProps<Item>): ReactElement | null {
-  const [shownCount, setShownCount] = useState(FIRST_PAGE_SIZE);
+  const { shownItems, moreButton } = usePagedItems(items, FIRST_PAGE_SIZE, PAGE_SIZE);
   if (items.length === 0) return null;
-  const hiddenCount = items.length - shownCount;
   return (
     <View style={styles.list}>
       <SectionTitle>{heading}</SectionTitle>
-      {items.slice(0, shownCount).map((item) => (
+      {shownItems.map((item) => (
         <View key={item.id} accessible style={styles.row}>
           <ItemPicture item={item} size={36} />
           <View style={styles.texts}>
@@ -72,13 +71,7 @@ export function ItemList<Item extends ItemLabel>({
           </View>
         </View>
       ))}
-      {hiddenCount > 0 && (
-        <AppButton
-          mode="text"
-          label={`Show ${Math.min(hiddenCount, PAGE_SIZE)} more`}
-          onPress={() => setShownCount(shownCount + PAGE_SIZE)}
-        />
-      )}
+      {moreButton}
     </View>
   );
 }

@@ -103,11 +103,11 @@ export async function scanCollection(workspace: Workspace, { isStrict = false }:
   const unlistedIds = new Set(index.getIds());
   const changedFaces: ListedFace[] = [];
   const expectedPaths: string[] = [];
-  for (const watch of await listInstalledWatches(host)) {
+  await forEachConcurrently(await listInstalledWatches(host), 1, (watch) => {
     const definitionEntry = getDefinitionEntry(watch);
     if (!definitionEntry) {
       if (isStrict) expectedPaths.push(getPartPath(`${watch.stem}.xml`, "definition"));
-      continue;
+      return;
     }
     unlistedIds.delete(definitionEntry.name);
     const listedFace = {
@@ -122,7 +122,7 @@ export async function scanCollection(workspace: Workspace, { isStrict = false }:
     }
     const isUnchanged = entry?.fingerprint === listedFace.fingerprint;
     if (!isUnchanged || (isStrict && isFingerprintAmbiguous(listedFace, entry.readAt))) changedFaces.push(listedFace);
-  }
+  });
   await confirmAbsent(workspace, [...expectedPaths, ...[...unlistedIds].map((id) => `${WATCHES_DIRECTORY}/${id}`)]);
   await index.update([], [...unlistedIds]);
 

@@ -1,5 +1,5 @@
 import type { FunctionDeclaration, Node, TableConstructorExpression } from "luaparse";
-import { findDataTags } from "./dataTags";
+import { DATA_TAG_PATTERN, findDataTags } from "./dataTags";
 import { getTapAction, getTapScript, type WatchSource } from "./layers";
 import { findParsedTags, parseScript } from "./lua";
 
@@ -28,6 +28,9 @@ const TAGS_BY_DATE_DIRECTIVE: Record<string, string[]> = {
   S: ["ds"],
 };
 
+/** A script without any of these gets no data tag and no timer, so `getAllTags` need not parse it. */
+const LIVE_INPUT = new RegExp(String.raw`${DATA_TAG_PATTERN}|wm_tag|os\.|on_(hour|minute|second|millisecond)`);
+
 const TAG_PREFIX = "tag:";
 /** A variable that the host evaluates, or a call to a function outside the standard libraries. */
 const SCRIPT_NAME = /\bvar_\w+(?:\.\w+)?|\btweens\.\w+|(?<![\w.:])(?!(?:and|or|not)\b)[A-Za-z_]\w*(?=\s*\()/g;
@@ -42,9 +45,12 @@ interface Scope {
 }
 
 function getChildren(node: Node): Node[] {
-  return Object.values(node)
-    .flat()
-    .filter((value: unknown): value is Node => typeof value === "object" && value !== null && "type" in value);
+  const children: Node[] = [];
+  for (const value of Object.values(node)) {
+    if (Array.isArray(value)) children.push(...(value as Node[]));
+    else if (typeof value === "object" && value !== null) children.push(value as Node);
+  }
+  return children;
 }
 
 /** The graph node of a variable or a field; an indexed table counts as a whole. */
@@ -87,6 +93,7 @@ export class ScriptDataFlow {
   private readonly sourcesByName = new Map<string, string[]>();
   private scopeCount = 0;
   private hasSyntaxError = false;
+  private hasLiveInput: boolean | undefined;
 
   constructor(private readonly watch: WatchSource) {}
 
@@ -96,9 +103,16 @@ export class ScriptDataFlow {
     return (expression.match(SCRIPT_NAME) ?? []).flatMap((name) => this.getNameSources(name));
   }
 
-  /** The data tags in `expression`, followed by its `getSources`. */
+  /** The data tags in `expression`, followed by the data tags and timers that reach it through the scripts. */
   getAllTags(expression: string): string[] {
-    return [...findDataTags(expression), ...this.getSources(expression)];
+    this.hasLiveInput ??= [this.watch.script, ...this.listTapScripts()].some((source) => LIVE_INPUT.test(source));
+    const tags = findDataTags(expression);
+    return this.hasLiveInput ? [...tags, ...this.getSources(expression)] : tags;
+  }
+
+  private listTapScripts(): string[] {
+    const tapLayers = this.watch.definition.layers.filter((layer) => layer.attributes.has("tap_action"));
+    return [...new Set(tapLayers.flatMap((layer) => getTapScript(getTapAction(layer)) ?? []))];
   }
 
   private getNameSources(name: string): string[] {
@@ -129,9 +143,7 @@ export class ScriptDataFlow {
       if (chunk) this.visit(chunk, mainScope);
     }
 
-    const tapScripts = new Set(this.watch.definition.layers.map((layer) => getTapScript(getTapAction(layer))));
-    for (const tapScript of tapScripts) {
-      const chunk = tapScript ? parseScript(tapScript) : null;
+    for (const chunk of this.listTapScripts().map(parseScript)) {
       if (chunk) this.visit(chunk, { trigger: TAG_PREFIX + ASSIGNED_BY_TAP, result: "tap", locals: new Map() });
     }
   }

@@ -1,9 +1,9 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { Image, StyleSheet, View } from "react-native";
-import { AppButton } from "../../Components/AppButton";
 import { AppIcon } from "../../Components/AppIcon";
 import { CARD_RADIUS, useAppTheme } from "../../Components/theme";
 import { SecondaryText } from "../../Components/Typography";
+import { usePagedItems } from "../../Components/usePagedItems";
 import type { Resource } from "../../Model/Collection/ResourceCatalog";
 import { formatSize } from "../../Model/formatText";
 import { useImageThumbnail } from "../../State/useThumbnail";
@@ -34,22 +34,15 @@ function ImageTile({ image }: { image: Resource }): ReactElement {
 
 /** Unfolds in pages, because an animation can have hundreds of frames. */
 export function ImageGrid({ images }: { images: Resource[] }): ReactElement {
-  const [shownCount, setShownCount] = useState(FIRST_PAGE_SIZE);
-  const hiddenCount = images.length - shownCount;
+  const { shownItems, moreButton } = usePagedItems(images, FIRST_PAGE_SIZE, PAGE_SIZE);
   return (
     <>
       <View style={styles.grid}>
-        {images.slice(0, shownCount).map((image) => (
+        {shownItems.map((image) => (
           <ImageTile key={image.path} image={image} />
         ))}
       </View>
-      {hiddenCount > 0 && (
-        <AppButton
-          mode="text"
-          label={`Show ${Math.min(hiddenCount, PAGE_SIZE)} more`}
-          onPress={() => setShownCount(shownCount + PAGE_SIZE)}
-        />
-      )}
+      {moreButton}
     </>
   );
 }
