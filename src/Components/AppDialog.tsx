@@ -44,6 +44,7 @@ export function AppDialog({
                 {title}
               </Text>
               <ScrollView
+                persistentScrollbar
                 keyboardShouldPersistTaps="handled"
                 style={styles.scroll}
                 contentContainerStyle={styles.content}

@@ -1,7 +1,9 @@
 import { useEffect, useRef, type ReactElement } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
 import { FONT_FAMILIES, MIN_TOUCH_SIZE, useAppTheme } from "./theme";
+
+const NARROW_WIDTH = 380;
 
 interface TabStripProps<Key extends string> {
   tabs: readonly { key: Key; label: string }[];
@@ -11,6 +13,8 @@ interface TabStripProps<Key extends string> {
 
 export function TabStrip<Key extends string>({ tabs, currentKey, onSelect }: TabStripProps<Key>): ReactElement {
   const { palette } = useAppTheme();
+  // Part of the last tab stays in view, to show that the strip scrolls.
+  const paddingHorizontal = useWindowDimensions().width < NARROW_WIDTH ? 8 : 11;
   const scrollView = useRef<ScrollView>(null);
   const isInSecondHalf = tabs.findIndex((tab) => tab.key === currentKey) >= (tabs.length - 1) / 2;
   useEffect(() => {
@@ -35,7 +39,7 @@ export function TabStrip<Key extends string>({ tabs, currentKey, onSelect }: Tab
               role="tab"
               aria-selected={isCurrent}
               onPress={() => onSelect(key)}
-              style={[styles.tab, { borderColor: isCurrent ? palette.primary : "transparent" }]}
+              style={[styles.tab, { paddingHorizontal, borderColor: isCurrent ? palette.primary : "transparent" }]}
             >
               <Text style={[styles.label, isCurrent ? currentStyle : { color: palette.secondaryText }]}>{label}</Text>
             </TouchableRipple>
@@ -52,7 +56,6 @@ const styles = StyleSheet.create({
   tab: {
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: "center",
-    paddingHorizontal: 11,
     paddingTop: 3,
     borderBottomWidth: 3,
   },

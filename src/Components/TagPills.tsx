@@ -1,21 +1,34 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Text } from "react-native-paper";
 import { getTagColor, useAppTheme } from "./theme";
 import { SecondaryText } from "./Typography";
 
 interface TagPillsProps {
   tags: string[];
-  /** Keeps the pills on one line, and counts the rest as "+3". Without it, all pills show and wrap. */
-  maxCount?: number;
+  /** Keeps the pills on one line of about this many characters, and counts the rest as "+3". Otherwise they wrap. */
+  maxLineLength?: number;
 }
 
-export function TagPills({ tags, maxCount }: TagPillsProps): ReactElement | null {
+/** A pill's padding and gap take as much room as this many characters. */
+const PILL_OVERHEAD = 3;
+
+/** The leading tags that fit, and at least one. */
+function takeFittingTags(tags: string[], maxLineLength: number): string[] {
+  let lineLength = 0;
+  return tags.filter((tag, index) => {
+    lineLength += tag.length + PILL_OVERHEAD;
+    return index === 0 || lineLength <= maxLineLength;
+  });
+}
+
+export function TagPills({ tags, maxLineLength = Infinity }: TagPillsProps): ReactElement | null {
   const theme = useAppTheme();
+  const { fontScale } = useWindowDimensions();
   if (tags.length === 0) return null;
-  const shownTags = tags.slice(0, maxCount);
+  const shownTags = takeFittingTags(tags, maxLineLength / fontScale);
   return (
-    <View style={[styles.row, maxCount === undefined && styles.wrapping]}>
+    <View style={[styles.row, maxLineLength === Infinity && styles.wrapping]}>
       {shownTags.map((tag) => (
         <Text
           key={tag}

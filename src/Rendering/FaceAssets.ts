@@ -25,7 +25,7 @@ half4 main(float2 position) {
   return half4(saturate(hsv.z) * mix(float3(1.0), pureColor, saturate(hsv.y)) * color.a, color.a);
 }`;
 
-export function countPixels(image: SkImage): number {
+function countPixels(image: SkImage): number {
   return image.width() * image.height();
 }
 

@@ -6,7 +6,7 @@ import { toBytes, type Content } from "../support/faces";
 
 const cleanups: (() => Promise<void>)[] = [];
 
-export async function stopScriptedServers(): Promise<void> {
+async function stopScriptedServers(): Promise<void> {
   await Promise.all(cleanups.splice(0).map((cleanUp) => cleanUp()));
 }
 

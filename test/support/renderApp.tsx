@@ -6,7 +6,7 @@ import { App } from "../../src/App";
 import { writeInstalledFaces, type FaceSpec } from "./faces";
 import { createTestDatabaseOpener } from "./workspace";
 
-export function createTestStandIns(): StandIns {
+function createTestStandIns(): StandIns {
   return createStandIns({
     openDatabase: createTestDatabaseOpener(),
     computeSha1,

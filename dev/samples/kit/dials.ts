@@ -117,7 +117,7 @@ export function paintStars(count: number, height = 512): Shape[] {
 }
 
 /** The shadow that a raised ring of `radius` casts on the dial inside it. */
-export function paintInnerShadow(radius: number): Shape[] {
+function paintInnerShadow(radius: number): Shape[] {
   const colors = range(40).map((index) => `rgba(0,0,0,${(Math.max(0, (index - 35) / 4) ** 2 * 0.4).toFixed(3)})`);
   return paintDisc({ type: "radial", colors, radius }, radius);
 }

@@ -88,8 +88,6 @@ export const SCENES: Scene[] = [
       await app.tapButton("Tools");
       await app.tapButton("Select all");
       await app.tapButton("Stopwatch");
-      await app.waitForText("Checking…");
-      await capture("checking");
       await app.waitForText(/^Add stopwatch hands to/);
       await capture("confirm");
       await app.tapButton(/^Update/);
@@ -106,6 +104,7 @@ export const SCENES: Scene[] = [
       for (const tag of ["anniversary edition", "weekend", "holiday", "gift", "titanium", "favourite", "lume", "sea"]) {
         await app.page.getByLabel("New tag").fill(tag);
         await app.page.keyboard.press("Enter");
+        await app.waitForText(tag);
       }
       await app.tapButton("Apply");
       await app.tapButton("Update 2");

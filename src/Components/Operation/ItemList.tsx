@@ -14,7 +14,7 @@ const PAGE_SIZE = 50;
 const STRIP_SLOT_COUNT = 5;
 const STRIP_PICTURE_SIZE = 48;
 
-export function ItemPicture({ item, size }: { item: ItemLabel; size: number }): ReactElement {
+function ItemPicture({ item, size }: { item: ItemLabel; size: number }): ReactElement {
   const { cache } = useServices();
   const face = useFace(item.id);
   if (face && !item.thumbnailPath) return <WatchThumbnail face={face} size={size} />;

@@ -1,9 +1,9 @@
 import { useEffect, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Portal, ProgressBar } from "react-native-paper";
+import { Portal } from "react-native-paper";
 import { useOperation } from "../../State/storeHooks";
 import { AppDialog } from "../AppDialog";
-import { SecondaryText } from "../Typography";
+import { ProgressMeter } from "../ProgressMeter";
 
 /** Work that ends sooner than this shows no dialog, which would only flash. */
 const APPEARANCE_DELAY_MS = 200;
@@ -27,18 +27,10 @@ export function ProgressDialog({ title }: { title: string }): ReactElement {
   const countText = progress ? `${progress.completedCount} of ${progress.totalCount}` : "Starting…";
   return (
     <AppDialog title={title} actions={[{ label: "Cancel", onPress: cancel, isDisabled: isCancelling }]}>
-      <View style={styles.track}>
-        <ProgressBar
-          indeterminate={!progress}
-          progress={progress ? progress.completedCount / progress.totalCount : 0}
-          style={styles.track}
-        />
-      </View>
-      <SecondaryText>{isCancelling ? "Finishing the current watch…" : countText}</SecondaryText>
+      <ProgressMeter
+        fraction={progress && progress.completedCount / progress.totalCount}
+        caption={isCancelling ? "Finishing the current watch…" : countText}
+      />
     </AppDialog>
   );
 }
-
-const styles = StyleSheet.create({
-  track: { height: 6, borderRadius: 3 },
-});

@@ -14,7 +14,7 @@ export function getGrantedPath(treeUri: string): string {
   return documentId.slice(documentId.indexOf(":") + 1);
 }
 
-export function describeLocation(settings: AccessSettings): string {
+function describeLocation(settings: AccessSettings): string {
   switch (settings.mode) {
     case "direct":
       return joinPath("Internal storage", settings.directory);

@@ -16,7 +16,7 @@ export async function listInstalledWatches(host: FileStorage): Promise<ListedWat
   for (const part of WATCH_PART_NAMES) {
     const { directory, extension } = WATCH_PARTS[part];
     for (const entry of listings[directories.indexOf(directory)] ?? []) {
-      if (!entry.name.endsWith(extension) || entry.name.startsWith("._")) continue;
+      if (!entry.name.toLowerCase().endsWith(extension) || entry.name.startsWith("._")) continue;
       const stem = entry.name.slice(0, -extension.length);
       const watch = watchesByStem.get(stem) ?? { stem, parts: {} };
       watch.parts[part] = entry;

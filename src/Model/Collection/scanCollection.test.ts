@@ -30,6 +30,13 @@ test("lists faces newest first", async () => {
   expect(getTitles(workspace)).toEqual(["New", "Old"]);
 });
 
+test("lists a definition whose extension is in upper case", async () => {
+  const { workspace, host } = await createWorkspace([{}]);
+  await host.rename("watches/u1.xml", "watches/u1.XML");
+  await scanCollection(workspace);
+  expect(workspace.index.getFaces()).toMatchObject([{ id: "u1.XML", title: "Face 1", unreadableCause: null }]);
+});
+
 test("reads no image and no preview", async () => {
   const host = new MemoryStorage();
   const getReadPaths = spyOnReads(host);

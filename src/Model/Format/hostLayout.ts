@@ -13,7 +13,7 @@ export const HOST_DIRECTORY_NAME = "BeautifulWatches";
 export const WATCHES_DIRECTORY = "watches";
 export const IMAGES_DIRECTORY = "images";
 export const FONTS_DIRECTORY = "fonts";
-export const SOUNDS_DIRECTORY = "sfx";
+const SOUNDS_DIRECTORY = "sfx";
 /** Shared by all faces. An archive has directories of the same names. */
 export const RESOURCE_DIRECTORIES = [IMAGES_DIRECTORY, FONTS_DIRECTORY, SOUNDS_DIRECTORY];
 
@@ -35,7 +35,8 @@ const PROTECTED_EXTENSIONS = [".pxml", ".ppng", ".pjpg"];
 /** `watchId` is the file name of the definition, such as "u1.xml". */
 export function getPartPath(watchId: string, part: WatchPart): string {
   const { directory, extension } = WATCH_PARTS[part];
-  return `${directory}/${getStem(watchId)}${extension}`;
+  const fileName = getExtension(watchId) === extension ? watchId : getStem(watchId) + extension;
+  return `${directory}/${fileName}`;
 }
 
 export function isDefinitionPath(path: string): boolean {

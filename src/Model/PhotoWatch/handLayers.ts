@@ -44,7 +44,7 @@ function createLayerPair(shapes: Shape[], outline: string, length: number, eleva
   ];
 }
 
-export function paintHand({ style, length, width, finish }: HandSpec): Shape[] {
+function paintHand({ style, length, width, finish }: HandSpec): Shape[] {
   const { body, inlay }: HandPaths = HAND_STYLES[style](length, width / 2);
   const paint = createFacetPaint(finish, width);
   const paintPart = (path: string): Shape[] => [

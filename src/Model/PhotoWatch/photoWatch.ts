@@ -8,7 +8,7 @@ import { createNeedleLayers, createTimeHandLayers, type HandFinish } from "./han
 import type { HandStyle } from "./handStyles";
 
 export const PHOTO_SIZE_PIXELS = 400;
-export const MAX_TITLE_LENGTH = 40;
+const MAX_TITLE_LENGTH = 40;
 
 export const HAND_STYLE_LABELS = {
   rounded: "Modern",
@@ -58,7 +58,7 @@ export type TitleForm = z.infer<typeof titleFormSchema>;
 const PHOTO_FILE_NAME = ".img0.jpg";
 const EDGE_WIDTH = 1.2;
 
-export function getHandFinish(handColor: PhotoWatchDesign["handColor"]): HandFinish {
+function getHandFinish(handColor: PhotoWatchDesign["handColor"]): HandFinish {
   const { color, edge } = HAND_COLORS[handColor];
   const shadedFacet = mixColors(color, "#000000", 0.25);
   return { litFacet: color, shadedFacet, inlay: mixColors(color, "#ffffff", 0.85), edge, edgeWidth: EDGE_WIDTH };

@@ -39,7 +39,7 @@ const OUTLINES: Record<ShapeName, Segment[]> = {
   ],
 };
 
-export function convertToRadians(degrees: number): number {
+function convertToRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
 }
 

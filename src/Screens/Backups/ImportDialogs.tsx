@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { ProgressBar } from "react-native-paper";
 import { AppDialog } from "../../Components/AppDialog";
+import { ProgressMeter } from "../../Components/ProgressMeter";
 import { SecondaryText } from "../../Components/Typography";
 import { InvalidBackupError } from "../../Model/Backup/openBackup";
 import { describeError } from "../../Model/errors";
@@ -10,10 +9,7 @@ import { useOverlay } from "../../State/storeHooks";
 export function ImportProgressDialog({ fraction, onCancel }: { fraction: number; onCancel(): void }): ReactElement {
   return (
     <AppDialog title="Import backup" actions={[{ label: "Cancel", onPress: onCancel }]}>
-      <View style={styles.track}>
-        <ProgressBar progress={fraction} style={styles.track} />
-      </View>
-      <SecondaryText>{Math.round(fraction * 100)}%</SecondaryText>
+      <ProgressMeter fraction={fraction} caption={`${Math.round(fraction * 100)}%`} />
     </AppDialog>
   );
 }
@@ -35,7 +31,3 @@ export function ImportFailedDialog({ fileName, error }: { fileName: string; erro
     </AppDialog>
   );
 }
-
-const styles = StyleSheet.create({
-  track: { height: 6, borderRadius: 3 },
-});

@@ -64,7 +64,7 @@ export function WatchRow({ face, isOverwritten }: WatchCardProps): ReactElement 
         </View>
         <View style={styles.rowTexts}>
           <WatchTitle title={getDisplayName(face)} isProtected={face.protected} />
-          <TagPills tags={face.tags} maxCount={3} />
+          <TagPills tags={face.tags} maxLineLength={30} />
           <StatusLine face={face} />
         </View>
       </Card>
@@ -88,7 +88,7 @@ export function WatchTile({
     <Card {...cardProps} containerStyle={[styles.cell, styles.tileCell]} style={styles.tile}>
       <WatchThumbnail face={face} size={pictureSize} />
       <WatchTitle title={getDisplayName(face)} isProtected={face.protected} />
-      <TagPills tags={face.tags} maxCount={2} />
+      <TagPills tags={face.tags} maxLineLength={18} />
       {isOverwritten && (
         <Text variant="bodySmall" style={{ color: palette.notice }}>
           Edit overwritten

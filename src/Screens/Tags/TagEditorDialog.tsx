@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { TextInput } from "react-native-paper";
-import { AppButton } from "../../Components/AppButton";
 import { AppDialog } from "../../Components/AppDialog";
 import { FormTextField } from "../../Components/FormTextField";
 import { MIN_TOUCH_SIZE } from "../../Components/theme";
 import { SecondaryText } from "../../Components/Typography";
+import { usePagedItems } from "../../Components/usePagedItems";
 import { MAX_TAG_COUNT, MAX_TAG_LENGTH, type TagChanges } from "../../Model/Edits/editTags";
 import { formatWatchCount } from "../../Model/formatText";
 import { getCoverage } from "../../Model/Organize/tagChoices";
@@ -22,7 +22,7 @@ export function TagEditorDialog({ watchIds }: { watchIds: string[] }): ReactElem
   const startOperation = useOperation((state) => state.start);
   const isOperationIdle = useOperation((state) => state.phase.name === "idle");
   const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
-  const [shownCount, setShownCount] = useState(CHIP_PAGE_SIZE);
+  const { shownItems, moreButton } = usePagedItems(choices, CHIP_PAGE_SIZE, CHIP_PAGE_SIZE);
 
   // The editor stays mounted behind the Confirm dialog, so that Cancel there returns to it with nothing lost.
   if (!isOperationIdle) return null;
@@ -67,7 +67,7 @@ export function TagEditorDialog({ watchIds }: { watchIds: string[] }): ReactElem
       />
       {choices.length > 0 && (
         <View style={styles.chips}>
-          {choices.slice(0, shownCount).map((choice) => (
+          {shownItems.map((choice) => (
             <TagChip
               key={choice.tag}
               choice={choice}
@@ -76,9 +76,7 @@ export function TagEditorDialog({ watchIds }: { watchIds: string[] }): ReactElem
               onPress={() => toggleChoice(choice)}
             />
           ))}
-          {choices.length > shownCount && (
-            <AppButton mode="text" label="More tags" onPress={() => setShownCount(shownCount + CHIP_PAGE_SIZE)} />
-          )}
+          {moreButton}
         </View>
       )}
       <SecondaryText>

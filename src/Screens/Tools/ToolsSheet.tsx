@@ -64,7 +64,7 @@ export function ToolsSheet({ watchIds, groups = TOOL_GROUPS, onSelectAll, onClos
       gestureEnabled
       onClose={onClose}
       defaultOverlayOpacity={0.55}
-      containerStyle={{ ...styles.sheet, backgroundColor: palette.page, borderColor: palette.cardOutline }}
+      containerStyle={{ ...styles.sheet, backgroundColor: palette.page, borderColor: palette.divider }}
       indicatorStyle={{ ...styles.indicator, backgroundColor: palette.divider }}
     >
       <ScrollView style={{ maxHeight: height * MAX_HEIGHT_FRACTION }} contentContainerStyle={styles.content}>

@@ -93,7 +93,7 @@ export function mergeAreas(areas: Area[]): Area {
   return { ...center, width: right - left, height: bottom - top, ring: { innerRadius, outerRadius } };
 }
 
-export function isInsideOutline(area: Area, isSquare: boolean): boolean {
+function isInsideOutline(area: Area, isSquare: boolean): boolean {
   const squareDistance = Math.max(Math.abs(area.x) + area.width / 2, Math.abs(area.y) + area.height / 2);
   return (isSquare ? squareDistance : getMaxDistance(CENTER, area)) <= USABLE_RADIUS;
 }
