@@ -15,7 +15,7 @@ const FRAMEWORKS = {
 function forbidLayers(...layers) {
   return {
     group: layers.map((layer) => `**/${layer}/**`),
-    message: "Imports run one way: Screens, Components, State, Model, Services.",
+    message: "Imports run one way: Screens, Components, State, Rendering, Model, Services.",
   };
 }
 
@@ -70,7 +70,12 @@ module.exports = defineConfig([
   restrictImports("src/**", DEVICE_LAYER),
   restrictImports("src/Components/**", forbidLayers("Device", "Screens")),
   restrictImports("src/State/**", forbidLayers("Device", "Screens", "Components")),
-  restrictImports("src/Model/**", FRAMEWORKS, forbidLayers("Device", "Screens", "Components", "State")),
-  restrictImports("src/Services/**", FRAMEWORKS, forbidLayers("Device", "Screens", "Components", "State", "Model")),
+  restrictImports("src/Rendering/**", forbidLayers("Device", "Screens", "Components", "State")),
+  restrictImports("src/Model/**", FRAMEWORKS, forbidLayers("Device", "Screens", "Components", "State", "Rendering")),
+  restrictImports(
+    "src/Services/**",
+    FRAMEWORKS,
+    forbidLayers("Device", "Screens", "Components", "State", "Rendering", "Model"),
+  ),
   restrictImports("src/Device/**", forbidLayers("Screens", "Components", "State", "Model")),
 ]);

@@ -23,7 +23,7 @@ function createCopyDefinition(content: Uint8Array, copyNumber: number): Uint8Arr
 
 /** Adds older copies of the readable faces in `host`, sharing their images, until it holds `faceCount` faces. */
 export async function enlargeCollection(host: FileStorage, faceCount: number): Promise<void> {
-  const watches = (await listInstalledWatches(host)).filter(getDefinitionEntry);
+  const watches = (await listInstalledWatches(host)).watches.filter(getDefinitionEntry);
   const originals = watches.filter(({ parts }) => parts.definition && !parts.protectedDefinition);
   const oldestTime = Math.min(...watches.map((watch) => getDefinitionEntry(watch)?.modifiedAt ?? Date.now()));
   for (let index = 0; index < faceCount - watches.length; index++) {

@@ -16,7 +16,8 @@ export async function forEachConcurrently<Item>(
     while (nextIndex < items.length && errors.length === 0) {
       const index = nextIndex++;
       try {
-        await processItem(items[index] as Item, index);
+        const pendingWork = processItem(items[index] as Item, index);
+        if (pendingWork) await pendingWork;
       } catch (error) {
         errors.push(error);
       }

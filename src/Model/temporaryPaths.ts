@@ -1,16 +1,17 @@
 /** The names of files in transit. They have no leading dot, because some FTP servers hide dot-files. */
 import { getDirectory, getFileName, joinPath } from "../Services/paths";
 
+export const TEMPORARY_EXTENSION = ".tmp";
 const TEMPORARY_NAME = /^wr-(new|old)-(.+)\.tmp$/;
 
 /** Holds the new content of `path` until it is verified. */
 export function getStagingPath(path: string): string {
-  return joinPath(getDirectory(path), `wr-new-${getFileName(path)}.tmp`);
+  return joinPath(getDirectory(path), `wr-new-${getFileName(path)}${TEMPORARY_EXTENSION}`);
 }
 
 /** Holds the original of `path` during the swap, where a rename cannot replace a file. */
 export function getAsidePath(path: string): string {
-  return joinPath(getDirectory(path), `wr-old-${getFileName(path)}.tmp`);
+  return joinPath(getDirectory(path), `wr-old-${getFileName(path)}${TEMPORARY_EXTENSION}`);
 }
 
 /** The path that `temporaryPath` stands in for, or null if it is not a temporary path. */

@@ -12,7 +12,6 @@ import type { AccessSettings, FtpSettings } from "./accessSettings";
 import { getGrantedPath } from "./describeAccess";
 import { findDownloadsDirectory, findHostDirectory } from "./findHostDirectory";
 import { openRoot } from "./openConnection";
-import { restoreDisplacedFiles } from "../Operations/restoreDisplacedFiles";
 
 export const TEST_STEPS = ["connect", "find", "write", "rename"] as const;
 export type TestStep = (typeof TEST_STEPS)[number];
@@ -89,9 +88,7 @@ export async function testConnection(
     control.onStep?.("find");
     const directory = await findRequestedDirectory(root, request);
     if (directory === null) throw new UserError(`Can't find the ${HOST_APP_NAME} folder`);
-    const hostStorage = new SubdirectoryStorage(root, directory);
-    await proveWritable(hostStorage, control);
-    await restoreDisplacedFiles(hostStorage);
+    await proveWritable(new SubdirectoryStorage(root, directory), control);
 
     if (request.mode === "direct") return { mode: "direct", directory };
     if (request.mode === "folderGrant") return { mode: "folderGrant", treeUri: request.treeUri, directory };

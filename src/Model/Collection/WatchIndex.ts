@@ -100,6 +100,10 @@ export class WatchIndex {
       face: previous?.face ?? null,
     };
     this.entries.set(id, entry);
-    return createSaveStatement(entry);
+    return {
+      sql: `INSERT INTO watches (id, installed_at, fingerprint, read_at) VALUES (?, ?, '', 0)
+            ON CONFLICT (id) DO UPDATE SET installed_at = excluded.installed_at, fingerprint = '', read_at = 0`,
+      parameters: [id, entry.installedAt],
+    };
   }
 }

@@ -1,6 +1,7 @@
 import type { FileEntry, FileStorage } from "../../Services/FileStorage";
 import { listFiles } from "../../Services/storageQueries";
-import { WATCH_PART_NAMES, WATCH_PARTS, type WatchPart } from "../Format/hostLayout";
+import { WATCH_PART_NAMES, WATCH_PARTS, WATCHES_DIRECTORY, type WatchPart } from "../Format/hostLayout";
+import { getOriginalPath, TEMPORARY_EXTENSION } from "../temporaryPaths";
 
 /** The files that share one stem, such as "u1". */
 export interface ListedWatch {
@@ -8,8 +9,14 @@ export interface ListedWatch {
   parts: Partial<Record<WatchPart, FileEntry>>;
 }
 
-/** Every stem in the per-face directories, including leftover previews and scripts that have no definition. */
-export async function listInstalledWatches(host: FileStorage): Promise<ListedWatch[]> {
+export interface WatchListing {
+  /** Every stem in the per-face directories, including leftover previews and scripts that have no definition. */
+  watches: ListedWatch[];
+  /** The definitions that have a temporary file beside them. */
+  interruptedPaths: string[];
+}
+
+export async function listInstalledWatches(host: FileStorage): Promise<WatchListing> {
   const directories = [...new Set(WATCH_PART_NAMES.map((part) => WATCH_PARTS[part].directory))];
   const listings = await Promise.all(directories.map((directory) => listFiles(host, directory)));
   const watchesByStem = new Map<string, ListedWatch>();
@@ -25,7 +32,10 @@ export async function listInstalledWatches(host: FileStorage): Promise<ListedWat
   }
   // A host directory without per-face directories is an empty collection. A missing host directory is an error.
   if (watchesByStem.size === 0) await host.list("");
-  return [...watchesByStem.values()];
+  const interruptedPaths = (listings[directories.indexOf(WATCHES_DIRECTORY)] ?? [])
+    .filter(({ name }) => name.endsWith(TEMPORARY_EXTENSION))
+    .flatMap(({ name }) => getOriginalPath(`${WATCHES_DIRECTORY}/${name}`) ?? []);
+  return { watches: [...watchesByStem.values()], interruptedPaths };
 }
 
 /** The file that identifies the face, if any. */

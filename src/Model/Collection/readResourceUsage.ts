@@ -27,16 +27,17 @@ export async function assertListingComplete({ host }: Workspace, directory: stri
  * every definition and script is accounted for: absence needs proof.
  */
 export async function readResourceUsage(workspace: Workspace): Promise<ResourceUsage> {
-  if ((await workspace.journal.getSteps({ state: "pending" })).length > 0) {
-    throw new UserError("An interrupted change is not repaired yet, so no image is deleted");
-  }
   const rootEntries = await workspace.host.list("");
   for (const directory of [WATCHES_DIRECTORY, WATCH_PARTS.script.directory]) {
     if (rootEntries.some((entry) => getPathKey(entry.name) === directory))
       await assertListingComplete(workspace, directory);
   }
   if (rootEntries.length === 0) await assertListingComplete(workspace, "");
-  await scanCollection(workspace, { isStrict: true });
+  const { interruptedPaths } = await scanCollection(workspace, { isStrict: true });
+  // A definition that is set aside or half restored is missing from the scan, but still needs its images.
+  if (interruptedPaths.length > 0 || (await workspace.journal.getSteps({ state: "pending" })).length > 0) {
+    throw new UserError("An interrupted change is not repaired yet, so no image is deleted");
+  }
   const faces = workspace.index.getFaces();
   const unreadableFace = faces.find((face) => face.unreadableCause !== null && !face.protected);
   if (unreadableFace) {

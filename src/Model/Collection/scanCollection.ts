@@ -10,7 +10,7 @@ import { readDefinitionHeader } from "../Format/protection";
 import { decodeText } from "../Format/text";
 import type { Workspace } from "../Workspace";
 import { describeUnreadableWatch, describeWatch, type WatchDescription } from "./describeWatch";
-import { getDefinitionEntry, listInstalledWatches, type ListedWatch } from "./listInstalledWatches";
+import { getDefinitionEntry, listInstalledWatches, type ListedWatch, type WatchListing } from "./listInstalledWatches";
 import type { IndexEntry } from "./WatchIndex";
 
 /** Rows reach the index, and so the screen, in batches of this many faces. */
@@ -98,12 +98,16 @@ async function confirmAbsent({ host }: Workspace, paths: string[]): Promise<void
 }
 
 /** Brings the index up to date. It reads only the definitions and scripts that changed, and no image. */
-export async function scanCollection(workspace: Workspace, { isStrict = false }: ScanOptions = {}): Promise<void> {
+export async function scanCollection(
+  workspace: Workspace,
+  { isStrict = false }: ScanOptions = {},
+): Promise<Pick<WatchListing, "interruptedPaths">> {
   const { host, index } = workspace;
   const unlistedIds = new Set(index.getIds());
   const changedFaces: ListedFace[] = [];
   const expectedPaths: string[] = [];
-  await forEachConcurrently(await listInstalledWatches(host), 1, (watch) => {
+  const { watches, interruptedPaths } = await listInstalledWatches(host);
+  await forEachConcurrently(watches, 1, (watch) => {
     const definitionEntry = getDefinitionEntry(watch);
     if (!definitionEntry) {
       if (isStrict) expectedPaths.push(getPartPath(`${watch.stem}.xml`, "definition"));
@@ -133,4 +137,5 @@ export async function scanCollection(workspace: Workspace, { isStrict = false }:
     if (batch.length >= BATCH_SIZE || position === FIRST_BATCH_SIZE) await index.update(batch.splice(0), []);
   });
   await index.update(batch, []);
+  return { interruptedPaths };
 }

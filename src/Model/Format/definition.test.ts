@@ -96,6 +96,12 @@ describe("editing", () => {
     expect(result).toBe(source.replace('"a"/>', '"a"/>\r\n\t<Layer type="new"/>'));
   });
 
+  test("parses an edited source the same with and without its original", () => {
+    const original = parseDefinition(SOURCE.replace('text="a"', 'text="a>b"'));
+    const source = applySplices(original.source, [insertLayers(original, 0, [{ type: "new" }])]);
+    expect(parseDefinition(source, original)).toEqual(parseDefinition(source));
+  });
+
   test("opens a self-closing root to insert a layer", () => {
     const source = '<Watch name="x"/>';
     const result = applySplices(source, [insertLayers(parseDefinition(source), 0, [{ type: "new" }])]);

@@ -80,11 +80,15 @@ function parseStartTag(source: string, offset: number, name: string, depth: numb
   return { name, attributes, startTag: source.slice(offset, position + closing[0].length), offset, depth };
 }
 
-/** Throws a DefinitionError unless `source` is one complete <Watch> element. */
-export function parseDefinition(source: string): Definition {
+/**
+ * Throws a DefinitionError unless `source` is one complete <Watch> element. For an edited source, pass the `original`:
+ * a start tag that is unchanged keeps its parsed attributes.
+ */
+export function parseDefinition(source: string, original?: Definition): Definition {
   const declaredEncoding = DECLARED_ENCODING.exec(source)?.[1];
   if (declaredEncoding && !UTF_8_ENCODING_NAMES.test(declaredEncoding)) throw new DefinitionError(NOT_UTF_8_MESSAGE);
 
+  const knownElements = original && new Map(original.elements.map((element) => [element.startTag, element]));
   const elements: XmlElement[] = [];
   const textNodes: string[] = [];
   const openNames: string[] = [];
@@ -96,7 +100,11 @@ export function parseDefinition(source: string): Definition {
     if ((match = matchAt(IGNORED_MARKUP, source, offset))) {
       offset += match[0].length;
     } else if (acceptsElement && (match = matchAt(START_TAG_OPENING, source, offset))) {
-      const element = parseStartTag(source, offset, match[1] as string, openNames.length);
+      const depth = openNames.length;
+      const knownElement = knownElements?.get(source.slice(offset, source.indexOf(">", offset) + 1));
+      const element = knownElement
+        ? { ...knownElement, offset, depth }
+        : parseStartTag(source, offset, match[1] as string, depth);
       elements.push(element);
       if (!element.startTag.endsWith("/>")) openNames.push(element.name);
       offset += element.startTag.length;

@@ -32,7 +32,7 @@ const RETAINED_BYTES_LIMIT = 32 * 1024 * 1024;
 
 /** Returns a function that gives ids which no installed, leftover or undoable face has. */
 async function createIdAllocator(workspace: Workspace): Promise<() => string> {
-  const listedStems = (await listInstalledWatches(workspace.host)).map((watch) => watch.stem);
+  const listedStems = (await listInstalledWatches(workspace.host)).watches.map((watch) => watch.stem);
   const takenStems = new Set([...listedStems, ...(await workspace.journal.getHostPaths()).map(getStem)]);
   let serialNumber = Math.floor(Date.now() / 1000);
   return () => {
@@ -55,7 +55,8 @@ interface PlannedInstall {
 async function prepareInstallChanges(install: PlannedInstall): Promise<FileChange[]> {
   const { allocation, watchId, installedAt } = install;
   const files = install.retainedFiles ?? (await install.source.readFiles());
-  const { source } = parseDefinition(rewriteReferences(parseArchiveDefinition(files), allocation.renames));
+  const definition = parseArchiveDefinition(files);
+  const { source } = parseDefinition(rewriteReferences(definition, allocation.renames), definition);
   const parts = { ...files.parts, definition: encodeText(source) };
 
   const changesByPath = new Map<string, FileChange>();

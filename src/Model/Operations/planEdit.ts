@@ -46,7 +46,7 @@ async function planFaceEdits(
       skip ??= new SkipError(outcome.reason, outcome.cause);
     } else {
       // Parsing the result proves it well-formed before anything is written.
-      definition = parseDefinition(outcome.source);
+      definition = parseDefinition(outcome.source, definition);
       note ??= outcome.note;
     }
   }

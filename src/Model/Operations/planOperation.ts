@@ -1,27 +1,26 @@
-import { isAccessLost } from "../../Services/StorageError";
+import { isAccessLost, rethrowIfAccessLost } from "../../Services/StorageError";
 import { deletePartialBackup } from "../Backup/backupDirectory";
 import { scanCollection } from "../Collection/scanCollection";
 import { getDisplayName, type WatchFace } from "../Collection/WatchFace";
 import { describeError, SkipError, UserError } from "../errors";
 import { forEachConcurrently } from "../forEachConcurrently";
 import type { Workspace } from "../Workspace";
+import { abortWrite } from "./fileTransaction";
 import type { ItemLabel, OperationControl, OperationPlan, PlannedItem, Planner, SkippedItem } from "./OperationPlan";
 import { recoverJournal } from "./recoverJournal";
-import { restoreDisplacedFiles } from "./restoreDisplacedFiles";
 
 export type ItemPlan = Omit<PlannedItem, keyof ItemLabel> & Partial<ItemLabel>;
 type ItemPlans = Pick<OperationPlan, "items" | "skipped">;
-
-/** Once a workspace has been inspected, its own journal covers every later change. */
-const inspectedWorkspaces = new WeakSet<Workspace>();
 
 /** Repairs an interrupted operation, then brings the index up to date. */
 export function refreshCollection(workspace: Workspace): Promise<void> {
   return workspace.mutex.run(async () => {
     await deletePartialBackup(workspace.documents);
     await recoverJournal(workspace);
-    if (!inspectedWorkspaces.has(workspace)) await restoreDisplacedFiles(workspace.host);
-    inspectedWorkspaces.add(workspace);
+    const { interruptedPaths } = await scanCollection(workspace);
+    if (interruptedPaths.length === 0) return;
+    // Their journal is not this one: the app was reinstalled, or last reached the directory in another access mode.
+    for (const path of interruptedPaths) await abortWrite(workspace.host, path).catch(rethrowIfAccessLost);
     await scanCollection(workspace);
   });
 }
