@@ -2,7 +2,7 @@ import { createEditPlanner } from "../src/Model/Operations/planEdit";
 import { createArchive, createImageLayer, createTextLayer, HAND_LAYERS } from "./support/faces";
 import { describeFaultSweep } from "./support/faultSweep";
 import { createFileInstallPlanner } from "../src/Model/Install/planFileOperations";
-import { listFolderFiles } from "../src/Model/Install/watchFolders";
+import { listDirectoryFiles } from "../src/Model/Install/watchDirectories";
 import { installArchives, runOperation, undoOperation } from "./support/workspace";
 
 const stopwatchPlanner = createEditPlanner({ name: "addWidget", widget: "stopwatch" });
@@ -27,7 +27,7 @@ describeFaultSweep("an install", {
     for (const [index, archive] of (await createArchives()).entries()) {
       await workspace.documents.write(`SD watches/${index}.watch`, archive);
     }
-    return listFolderFiles(workspace, "sd", true);
+    return listDirectoryFiles(workspace, "sd", true);
   },
   operate: (workspace, files) =>
     runOperation(

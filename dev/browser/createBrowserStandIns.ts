@@ -1,6 +1,6 @@
 import { Roboto_400Regular } from "@expo-google-fonts/roboto/400Regular";
-import { sha1 } from "@noble/hashes/legacy";
-import { bytesToHex } from "@noble/hashes/utils";
+import { sha1 } from "@noble/hashes/legacy.js";
+import { bytesToHex } from "@noble/hashes/utils.js";
 import { Asset } from "expo-asset";
 import initSqlJs from "sql.js";
 import { getFileName } from "../../src/Services/paths";

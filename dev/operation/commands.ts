@@ -12,7 +12,7 @@ import { ResourceCatalog } from "../../src/Model/Collection/ResourceCatalog";
 import { WIDGET_TOOLS } from "../../src/Model/Collection/similarWidgets";
 import { UserError } from "../../src/Model/errors";
 import { createFileInstallPlanner } from "../../src/Model/Install/planFileOperations";
-import { createFolderFile, FOLDER_DIRECTORIES, type FolderFile } from "../../src/Model/Install/watchFolders";
+import { createDirectoryFile, SOURCE_DIRECTORIES, type DirectoryFile } from "../../src/Model/Install/watchDirectories";
 import { executePlan } from "../../src/Model/Operations/executePlan";
 import { readHistory } from "../../src/Model/Operations/history";
 import type { OperationResult, Planner } from "../../src/Model/Operations/OperationPlan";
@@ -61,12 +61,12 @@ async function findParentStorage(
   return isInAppDirectory ? appStorage : new NodeStorage(path.dirname(fileArgument));
 }
 
-async function openWatchFile(workspace: Workspace, fileArgument: string): Promise<FolderFile> {
+async function openWatchFile(workspace: Workspace, fileArgument: string): Promise<DirectoryFile> {
   const name = path.basename(fileArgument);
-  const storage = await findParentStorage(workspace, FOLDER_DIRECTORIES.sd, fileArgument);
+  const storage = await findParentStorage(workspace, SOURCE_DIRECTORIES.sd, fileArgument);
   // A missing file fails when it is read, and is then reported like any other file that fails.
   const entry = (await storage.stat(name)) ?? { name, isDirectory: false, sizeBytes: 0, modifiedAt: 0 };
-  return { ...createFolderFile(storage, { source: "sd", area: "documents", path: name }, entry), id: fileArgument };
+  return { ...createDirectoryFile(storage, { source: "sd", area: "documents", path: name }, entry), id: fileArgument };
 }
 
 async function installFiles({ workspace, commandArguments }: Invocation): Promise<OperationResult> {

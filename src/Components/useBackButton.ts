@@ -1,12 +1,12 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback } from "react";
-import { BackHandler } from "react-native";
+import { BackHandler, Platform } from "react-native";
 
 /** While `isEnabled` and the screen has focus, Android's Back button calls `onBack` instead of leaving the screen. */
 export function useBackButton(isEnabled: boolean, onBack: () => void): void {
   useFocusEffect(
     useCallback(() => {
-      if (!isEnabled) return undefined;
+      if (!isEnabled || Platform.OS !== "android") return undefined;
       const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
         onBack();
         return true;

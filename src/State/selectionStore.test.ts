@@ -1,6 +1,6 @@
 import { createSelectionStore, getSelectedIds } from "./selectionStore";
 
-function select(act) {
+function applySelection(act) {
   const store = createSelectionStore();
   store.getState().setVisibleIds(["a", "b", "c", "d"]);
   act(store.getState());
@@ -8,15 +8,15 @@ function select(act) {
 }
 
 test("keeps the order of selection", () => {
-  expect(select(({ toggle }) => ["c", "a"].forEach(toggle)).ids).toEqual(["c", "a"]);
+  expect(applySelection(({ toggle }) => ["c", "a"].forEach(toggle)).ids).toEqual(["c", "a"]);
 });
 
 test("selects a range in the direction of the gesture", () => {
-  expect(select(({ selectRange }) => ["d", "b"].forEach(selectRange)).ids).toEqual(["d", "c", "b"]);
+  expect(applySelection(({ selectRange }) => ["d", "b"].forEach(selectRange)).ids).toEqual(["d", "c", "b"]);
 });
 
 test("adds the rest after the selected items on Select all", () => {
-  const { ids } = select(({ toggle, selectAll }) => {
+  const { ids } = applySelection(({ toggle, selectAll }) => {
     toggle("c");
     selectAll();
   });
@@ -24,7 +24,7 @@ test("adds the rest after the selected items on Select all", () => {
 });
 
 test("stays active after Clear", () => {
-  const selection = select(({ selectAll, clear }) => {
+  const selection = applySelection(({ selectAll, clear }) => {
     selectAll();
     clear();
   });
@@ -32,5 +32,5 @@ test("stays active after Clear", () => {
 });
 
 test("ends when the last item is deselected", () => {
-  expect(select(({ toggle }) => ["a", "a"].forEach(toggle)).isActive).toBe(false);
+  expect(applySelection(({ toggle }) => ["a", "a"].forEach(toggle)).isActive).toBe(false);
 });

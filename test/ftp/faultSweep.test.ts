@@ -2,7 +2,7 @@
 import type { FtpFault } from "../../dev/node/ftpServer/FtpBehavior";
 import { openNodeFtpStorage } from "../../dev/node/openNodeFtpStorage";
 import { createFileInstallPlanner } from "../../src/Model/Install/planFileOperations";
-import { listFolderFiles } from "../../src/Model/Install/watchFolders";
+import { listDirectoryFiles } from "../../src/Model/Install/watchDirectories";
 import { executePlan } from "../../src/Model/Operations/executePlan";
 import type { OperationPlan } from "../../src/Model/Operations/OperationPlan";
 import { createEditPlanner } from "../../src/Model/Operations/planEdit";
@@ -33,7 +33,7 @@ const PLAN_FACTORIES: Record<string, PlanFactory> = {
   async install(workspace) {
     const archive = await createArchive({ ...FACE, title: "New", resources: { "images/.img1.png": "new dial" } });
     await workspace.documents.write("SD watches/new.watch", archive);
-    const planner = createFileInstallPlanner(await listFolderFiles(workspace, "sd", true));
+    const planner = createFileInstallPlanner(await listDirectoryFiles(workspace, "sd", true));
     return planOperation(workspace, planner, ["documents:SD watches/new.watch"]);
   },
   stopwatch: (workspace) => planOperation(workspace, planStopwatch, ["u1.xml", "u2.xml"]),

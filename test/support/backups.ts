@@ -1,4 +1,4 @@
-/** Builders and readers of backup files. They use jszip, so that the app's own zip code is not its own witness. */
+/** Builders and readers of backup files. They use jszip, to be independent of the app's own zip code. */
 import JSZip from "jszip";
 import { getBackupPath, listBackups } from "../../src/Model/Backup/backupDirectory";
 import { openBackup } from "../../src/Model/Backup/openBackup";

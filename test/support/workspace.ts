@@ -4,7 +4,7 @@ import { MemoryStorage } from "../../dev/standIns/MemoryStorage";
 import { createDatabaseOpener } from "../../dev/standIns/SqlJsDatabase";
 import { decodeExactly } from "../../src/Model/Format/text";
 import { createFileInstallPlanner } from "../../src/Model/Install/planFileOperations";
-import { listFolderFiles } from "../../src/Model/Install/watchFolders";
+import { listDirectoryFiles } from "../../src/Model/Install/watchDirectories";
 import { executePlan } from "../../src/Model/Operations/executePlan";
 import type { OperationResult, Planner } from "../../src/Model/Operations/OperationPlan";
 import { planOperation, refreshCollection } from "../../src/Model/Operations/planOperation";
@@ -52,7 +52,7 @@ export function undoOperation(workspace: Workspace, result: OperationResult): Pr
 export async function installArchives(workspace: Workspace, ...archives: Uint8Array[]): Promise<OperationResult> {
   const paths = archives.map((_, index) => `SD watches/file-${index + 1}.watch`);
   for (const [index, path] of paths.entries()) await workspace.documents.write(path, archives[index]!);
-  const files = await listFolderFiles(workspace, "sd", true);
+  const files = await listDirectoryFiles(workspace, "sd", true);
   const ids = paths.map((path) => `documents:${path}`);
   return runOperation(workspace, createFileInstallPlanner(files), ids);
 }

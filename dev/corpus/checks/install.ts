@@ -7,7 +7,7 @@ import { getImageNames } from "../../../src/Model/Format/references";
 import { installArchives, readTree } from "../../../test/support/workspace";
 import { installCorpus, type CorpusCheck } from "../Corpus";
 
-/** Read with jszip alone, so that the app's own archive reader is not its own witness. */
+/** Read with jszip alone, so that the expected values do not depend on the app's archive reader. */
 async function readEntries(content: Uint8Array): Promise<Map<string, Uint8Array>> {
   const objects = Object.values((await JSZip.loadAsync(content)).files).filter((object) => !object.dir);
   const prefixLength = objects.find((object) => object.name.endsWith("watch.xml"))?.name.indexOf("watch.xml");

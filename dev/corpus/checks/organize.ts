@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { getTitle, parseDefinition } from "../../../src/Model/Format/definition";
-import { FOLDER_DIRECTORIES } from "../../../src/Model/Install/watchFolders";
+import { SOURCE_DIRECTORIES } from "../../../src/Model/Install/watchDirectories";
 import type { Planner } from "../../../src/Model/Operations/OperationPlan";
 import { planDelete } from "../../../src/Model/Organize/planDelete";
 import { planExport } from "../../../src/Model/Organize/planExport";
@@ -76,8 +76,8 @@ export const CHECKS: CorpusCheck[] = [
     async run(files) {
       const { workspace } = await installCorpus(files);
       const { updated, notes } = await runOperation(workspace, planExport);
-      const fileNames = await listFileNames(workspace.documents, FOLDER_DIRECTORIES.sd);
-      const archives = fileNames.map((name) => workspace.documents.read(`${FOLDER_DIRECTORIES.sd}/${name}`));
+      const fileNames = await listFileNames(workspace.documents, SOURCE_DIRECTORIES.sd);
+      const archives = fileNames.map((name) => workspace.documents.read(`${SOURCE_DIRECTORIES.sd}/${name}`));
       const target = (await createWorkspace()).workspace;
       await installArchives(target, ...(await Promise.all(archives)));
       assert.deepEqual(await describeFaces(target), await describeFaces(workspace));

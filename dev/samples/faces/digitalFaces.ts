@@ -9,7 +9,7 @@ import {
   paintStars,
   paintVignette,
 } from "../kit/dials";
-import { cosDegrees, createLinePath, divideCircle, getPolarPoint, range } from "../kit/geometry";
+import { cosDegrees, createLinePath, divideCircle, getPolarPoint, listIndexes } from "../kit/geometry";
 import { paintTicks } from "../kit/indices";
 import { createDial, createGauge, createShape, createText, showOnlyInBright, type TextStyle } from "../kit/layers";
 import { DARK_STEEL } from "../kit/materials";
@@ -18,20 +18,23 @@ const TIME = "{dh23z}:{dmz}";
 const DATE = "{ddw} {dd} {dnnn}";
 const UPPER_CASE = { transform: "uc" };
 
-function bold(size: number, color: string): TextStyle {
+function createBoldStyle(size: number, color: string): TextStyle {
   return { font: "BarlowCondensed-Bold", size, color };
 }
 
-function medium(size: number, color: string): TextStyle {
+function createMediumStyle(size: number, color: string): TextStyle {
   return { font: "BarlowCondensed-Medium", size, color };
 }
 
-function techno(size: number, color: string): TextStyle {
+function createTechnoStyle(size: number, color: string): TextStyle {
   return { font: "Orbitron-Bold", size, color };
 }
 
 function createReadout(label: string, value: string, x: number, color: string) {
-  return [createText(value, x, 86, bold(38, color)), createText(label, x, 124, medium(18, "#93a19c"))];
+  return [
+    createText(value, x, 86, createBoldStyle(38, color)),
+    createText(label, x, 124, createMediumStyle(18, "#93a19c")),
+  ];
 }
 
 export const NIGHT_RUNNER: WatchDraft = {
@@ -48,7 +51,7 @@ export const NIGHT_RUNNER: WatchDraft = {
       ...createReadout("PHONE", "{pblp}", 96, "#54c8ff"),
       ...createReadout("OUTSIDE", "{wt}°", 0, "#ffc14d"),
     ]),
-    createText(TIME, 0, -48, bold(126, "#ffffff"), { color_dim: "8b9994" }),
+    createText(TIME, 0, -48, createBoldStyle(126, "#ffffff"), { color_dim: "8b9994" }),
   ],
 };
 
@@ -58,7 +61,7 @@ export const THREE_RINGS: WatchDraft = {
     createGauge(248, 26, "#ff9f1c", "{drss}"),
     createGauge(216, 26, "#ff4f81", "{drm}"),
     createGauge(184, 26, "#8f7bff", "{drh}"),
-    createText(TIME, 0, 0, bold(90, "#ffffff")),
+    createText(TIME, 0, 0, createBoldStyle(90, "#ffffff")),
   ],
 };
 
@@ -66,9 +69,9 @@ export const TANGERINE_STACK: WatchDraft = {
   title: "Tangerine Stack [daily]",
   layers: [
     createDial([paintLacquer({ light: "#ff9a2e", dark: "#ee3f37" })], { display: "b" }),
-    createText("{dh23z}", 0, -95, bold(186, "#fff8ec"), { color_dim: "ff9a2e" }),
-    createText("{dmz}", 0, 95, bold(186, "#3d0f1c"), { color_dim: "b5b0a8" }),
-    createText("{dsz}", 168, 0, medium(42, "#fff8ec")),
+    createText("{dh23z}", 0, -95, createBoldStyle(186, "#fff8ec"), { color_dim: "ff9a2e" }),
+    createText("{dmz}", 0, 95, createBoldStyle(186, "#3d0f1c"), { color_dim: "b5b0a8" }),
+    createText("{dsz}", 168, 0, createMediumStyle(42, "#fff8ec")),
   ],
 };
 
@@ -91,12 +94,12 @@ export const POCKET_LCD: WatchDraft = {
       ],
       paintSquareCase(DARK_STEEL),
     ]),
-    createText("POCKET QUARTZ", 0, -172, techno(24, "#e9edf0")),
-    createText("WATER RESIST", 0, 172, techno(20, "#f2b632")),
-    createText("{ddw}", -174, -84, techno(36, LCD_INK), { ...UPPER_CASE, alignment: "cl" }),
-    createText("{dd}", 174, -84, techno(36, LCD_INK), { alignment: "cr" }),
-    createText(TIME, -36, 38, bold(94, LCD_INK)),
-    createText("{dsz}", 148, 58, bold(50, LCD_INK)),
+    createText("POCKET QUARTZ", 0, -172, createTechnoStyle(24, "#e9edf0")),
+    createText("WATER RESIST", 0, 172, createTechnoStyle(20, "#f2b632")),
+    createText("{ddw}", -174, -84, createTechnoStyle(36, LCD_INK), { ...UPPER_CASE, alignment: "cl" }),
+    createText("{dd}", 174, -84, createTechnoStyle(36, LCD_INK), { alignment: "cr" }),
+    createText(TIME, -36, 38, createBoldStyle(94, LCD_INK)),
+    createText("{dsz}", 148, 58, createBoldStyle(50, LCD_INK)),
   ],
 };
 
@@ -121,7 +124,7 @@ export const SOLAR_ARC: WatchDraft = {
     showOnlyInBright([
       createDial([
         paintDisc(createVerticalGradient(["#1b3a86", "#5666bd", "#e58a92", "#ffd08a"], -256, 110)),
-        range(33).map((step) => ({
+        listIndexes(33).map((step) => ({
           path: createCirclePath(1.8),
           paint: "#ffffffaa",
           ...getPolarPoint(190, step * 4 - 64),
@@ -138,8 +141,8 @@ export const SOLAR_ARC: WatchDraft = {
 
 const HORIZON_Y = 40;
 const NEON_GRID_PATH = [
-  ...range(21).map((index) => `M${(index - 10) * 26} ${HORIZON_Y}L${(index - 10) * 120} 256`),
-  ...range(8).map((index) => `M-256 ${HORIZON_Y + index ** 2 * 4.2}h512`),
+  ...listIndexes(21).map((index) => `M${(index - 10) * 26} ${HORIZON_Y}L${(index - 10) * 120} 256`),
+  ...listIndexes(8).map((index) => `M-256 ${HORIZON_Y + index ** 2 * 4.2}h512`),
 ].join("");
 
 export const NEON_GRID: WatchDraft = {
@@ -152,7 +155,7 @@ export const NEON_GRID: WatchDraft = {
         [
           { path: createCirclePath(112, 0, 10), paint: "#ff3d9a", blur: 16 },
           { path: createCirclePath(104, 0, 10), paint: createVerticalGradient(["#ffe95c", "#ff3d8b"], -94, HORIZON_Y) },
-          ...range(4).map((index) => ({
+          ...listIndexes(4).map((index) => ({
             path: `M-106 ${index * 17 - 24}h212`,
             paint: "#8c1672",
             strokeWidth: 2 + index * 1.6,
@@ -164,13 +167,13 @@ export const NEON_GRID: WatchDraft = {
       ],
       { display: "b" },
     ),
-    createText(TIME, 0, 118, techno(72, "#ffffff"), { color_dim: "19d9ff" }),
-    createText(DATE, 0, -164, techno(26, "#7cf3ff"), UPPER_CASE),
+    createText(TIME, 0, 118, createTechnoStyle(72, "#ffffff"), { color_dim: "19d9ff" }),
+    createText(DATE, 0, -164, createTechnoStyle(26, "#7cf3ff"), UPPER_CASE),
   ],
 };
 
 function paintContours(): Shape[] {
-  return range(26).map((level) => {
+  return listIndexes(26).map((level) => {
     const getRadius = (angle: number) =>
       (14 + level * 17) * (1 + 0.13 * cosDegrees(angle * 3 + level * 7) + 0.06 * cosDegrees(angle * 5 - level * 11));
     const points = divideCircle(120).map((angle) => getPolarPoint(getRadius(angle), angle));
@@ -195,7 +198,7 @@ export const TOPO_TRAIL: WatchDraft = {
       paintTicks({ count: 72, radius: 248, length: 10, width: 2, color: "#dfe9d8" }),
       paintTicks({ count: 4, radius: 248, length: 24, width: 6, color: "#ff7a33" }),
     ]),
-    createText(TIME, 0, -14, bold(134, "#ffffff")),
-    createText(DATE, 0, 96, medium(36, "#c5e86c"), UPPER_CASE),
+    createText(TIME, 0, -14, createBoldStyle(134, "#ffffff")),
+    createText(DATE, 0, 96, createMediumStyle(36, "#c5e86c"), UPPER_CASE),
   ],
 };

@@ -37,11 +37,11 @@ import { BLACK_LACQUER, BLUED_STEEL, createPolish, GOLD, ROSE_GOLD, STEEL, type 
 
 const ROMAN_HOURS = "XII I II III IIII V VI VII VIII IX X XI";
 
-function serif(size: number, color: string): TextStyle {
+function createSerifStyle(size: number, color: string): TextStyle {
   return { font: "PlayfairDisplay-Medium", size, color };
 }
 
-function geometric(size: number, color: string): TextStyle {
+function createGeometricStyle(size: number, color: string): TextStyle {
   return { font: "JosefinSans-SemiBold", size, color };
 }
 
@@ -55,7 +55,7 @@ export const GALLERY_WHITE: WatchDraft = {
       paintCase(STEEL),
     ]),
     createLabels("12 3 6 9", 186, { font: "JosefinSans-Light", size: 56, color: "#17181a" }),
-    createText("GALLERY", 0, -104, geometric(15, "#55585c")),
+    createText("GALLERY", 0, -104, createGeometricStyle(15, "#55585c")),
     createHands("baton", 212, 14, BLACK_LACQUER, "#f7f5ef"),
     createSecondHand(222, "#d8302b"),
   ],
@@ -79,7 +79,7 @@ export const SALMON_SECTOR: WatchDraft = {
       paintRailTrack(232, "#3a2320"),
       paintCase(STEEL),
     ]),
-    createLabels("12 3 6 9", 175, geometric(46, "#2b1a18")),
+    createLabels("12 3 6 9", 175, createGeometricStyle(46, "#2b1a18")),
     createHands("leaf", 218, 17, BLUED_STEEL),
     createSecondHand(226, "#16308a"),
   ],
@@ -93,7 +93,7 @@ function createDauphineFace(title: string, surface: Shape[][], metal: Tones, ink
     layers: [
       createDial([...surface, paintMinuteTrack(234, ink), markers, paintCase(metal)], { display: "b" }),
       createDimMarkers(220, metal.light),
-      createText("AUTOMATIC", 0, -106, geometric(15, ink)),
+      createText("AUTOMATIC", 0, -106, createGeometricStyle(15, ink)),
       createHands("dauphine", 214, 21, metal),
       createSecondHand(224, metal.light),
     ],
@@ -143,7 +143,7 @@ function createGuillocheFace(title: string, dial: Tones, ink: string, caseMetal:
         paintRailTrack(234, ink),
         paintCase(caseMetal),
       ]),
-      createLabels(ROMAN_HOURS, 190, serif(38, ink), "radial"),
+      createLabels(ROMAN_HOURS, 190, createSerifStyle(38, ink), "radial"),
       createHands("moon", 220, 21, handMetal),
     ],
   };
@@ -182,8 +182,8 @@ export const AVENTURINE: WatchDraft = {
       paintSubdial(0, 134, 62, { light: "#24368a", dark: "#0a1238" }, ROSE_GOLD.light, ROSE_GOLD),
       paintCase(ROSE_GOLD),
     ]),
-    createText("Nocturne", 0, -108, serif(24, ROSE_GOLD.light)),
-    createText("30", 0, 170, geometric(14, ROSE_GOLD.light)),
+    createText("Nocturne", 0, -108, createSerifStyle(24, ROSE_GOLD.light)),
+    createText("30", 0, 170, createGeometricStyle(14, ROSE_GOLD.light)),
     createSecondHand(54, ROSE_GOLD.light, { y: 134 }),
     createHands("leaf", 218, 17, ROSE_GOLD),
   ],
@@ -200,7 +200,7 @@ export const BOULEVARD: WatchDraft = {
       [{ path: createRectanglePath(456, 456, 64), paint: "#1b1c22", strokeWidth: 1.3 }],
       paintSquareCase(GOLD),
     ]),
-    createLabels(ROMAN_HOURS, 176, serif(40, "#1b1c22"), "square"),
+    createLabels(ROMAN_HOURS, 176, createSerifStyle(40, "#1b1c22"), "square"),
     createHands("sword", 186, 16, BLUED_STEEL, BLUED_STEEL.light),
   ],
 };

@@ -41,7 +41,7 @@ import {
   type Tones,
 } from "../kit/materials";
 
-function condensed(size: number, color: string): TextStyle {
+function createCondensedStyle(size: number, color: string): TextStyle {
   return { font: "BarlowCondensed-Medium", size, color };
 }
 
@@ -62,7 +62,7 @@ function paintDivingBezel(metal: Tones, insert: Tones, pipColor: string) {
   ]);
 }
 
-const DIVING_BEZEL_LABELS = createLabels("- 10 20 30 40 50", 225, condensed(30, "#f4f7fa"), "radial");
+const DIVING_BEZEL_LABELS = createLabels("- 10 20 30 40 50", 225, createCondensedStyle(30, "#f4f7fa"), "radial");
 
 export const BLUE_DIVER: WatchDraft = {
   title: "Blue Diver [blue] [sport]",
@@ -78,9 +78,9 @@ export const BLUE_DIVER: WatchDraft = {
       ...DIVING_BEZEL_LABELS,
     ]),
     createDimMarkers(190, "#8ff0d0"),
-    createText("{dd}", 154, 0, condensed(26, "#10151c"), { color_dim: "8ff0d0" }),
-    createText("DEEP WATER", 0, -88, condensed(19, "#ffffff")),
-    createText("{blp}", 0, 100, condensed(24, "#ffa45c")),
+    createText("{dd}", 154, 0, createCondensedStyle(26, "#10151c"), { color_dim: "8ff0d0" }),
+    createText("DEEP WATER", 0, -88, createCondensedStyle(19, "#ffffff")),
+    createText("{blp}", 0, 100, createCondensedStyle(24, "#ffa45c")),
     createHands("sword", 182, 19, STEEL),
     createSecondHand(188, "#ff8a33", { display: "b" }),
   ],
@@ -117,8 +117,8 @@ export const MERIDIAN_GMT: WatchDraft = {
         },
       ]),
     ]),
-    createLabels("24 2 4 6 8 10 12 14 16 18 20 22", 225, condensed(27, CREAM_LUME), "radial"),
-    createText("MERIDIAN", 0, -88, condensed(19, CREAM_LUME)),
+    createLabels("24 2 4 6 8 10 12 14 16 18 20 22", 225, createCondensedStyle(27, CREAM_LUME), "radial"),
+    createText("MERIDIAN", 0, -88, createCondensedStyle(19, CREAM_LUME)),
     createHandLayers(
       {
         style: "syringe",
@@ -146,8 +146,8 @@ function createFieldFace(title: string, dial: Tones, ink: string, handMetal: Ton
         paintMarkers({ radius: 235, length: 17, width: 16, innerWidth: 0, metal: { light: ink, dark: ink } }),
         paintCase({ light: "#d9dbd6", dark: "#62665f" }),
       ]),
-      createHourRing(182, condensed(50, ink)),
-      createText("FIELD", 0, -104, condensed(20, mixColors(ink, dial.dark, 0.2))),
+      createHourRing(182, createCondensedStyle(50, ink)),
+      createText("FIELD", 0, -104, createCondensedStyle(20, mixColors(ink, dial.dark, 0.2))),
       createHands("syringe", 216, 20, handMetal, CREAM_LUME),
       createSecondHand(224, secondColor),
     ],
@@ -206,7 +206,7 @@ export const GLACIER_HOBNAIL: WatchDraft = {
       paintWindow(182, 0, 50, STEEL, "#ffffff"),
       paintCase(STEEL),
     ]),
-    createText("{dd}", 182, 0, condensed(26, "#17394f")),
+    createText("{dd}", 182, 0, createCondensedStyle(26, "#17394f")),
     createHands("baton", 210, 22, DARK_STEEL),
     createSecondHand(220, "#17394f"),
   ],

@@ -6,7 +6,7 @@ import {
   type Paint,
   type Shape,
 } from "../../../src/Model/PhotoWatch/artwork";
-import { cosDegrees, createLinePath, divideCircle, getNoise, getPolarPoint, moveShapes, range } from "./geometry";
+import { cosDegrees, createLinePath, divideCircle, getNoise, getPolarPoint, moveShapes, listIndexes } from "./geometry";
 import { paintTicks } from "./indices";
 import { createPolish, createSweep, LIGHT_ANGLE, type Tones } from "./materials";
 
@@ -44,16 +44,16 @@ export function paintLacquer({ light, dark }: Tones): Shape[] {
 export function paintBrushing(rotation: number, radius = FULL_RADIUS): Shape[] {
   const getColor = (index: number) =>
     `rgba(${index % 2 ? "255,255,255" : "0,0,0"},${(getNoise(index) * 0.08).toFixed(3)})`;
-  return [{ path: createCirclePath(radius), paint: createVerticalGradient(range(420).map(getColor)), rotation }];
+  return [{ path: createCirclePath(radius), paint: createVerticalGradient(listIndexes(420).map(getColor)), rotation }];
 }
 
 /** Darkens the dial towards its edge, as on a fumé dial. */
 export function paintVignette(opacity: number, radius = 250): Shape[] {
-  const colors = range(12).map((index) => `rgba(0,0,0,${((index / 11) ** 2.6 * opacity).toFixed(3)})`);
+  const colors = listIndexes(12).map((index) => `rgba(0,0,0,${((index / 11) ** 2.6 * opacity).toFixed(3)})`);
   return paintDisc({ type: "radial", colors, radius });
 }
 
-function engrave(paths: string[], strokeWidth: number): Shape[] {
+function engravePaths(paths: string[], strokeWidth: number): Shape[] {
   return paths.flatMap((path) => [
     { path, paint: ENGRAVING_HIGHLIGHT, strokeWidth: strokeWidth * 0.7, x: strokeWidth * 0.5, y: strokeWidth * 0.7 },
     { path, paint: ENGRAVING_SHADOW, strokeWidth },
@@ -62,8 +62,10 @@ function engrave(paths: string[], strokeWidth: number): Shape[] {
 
 /** Concentric grooves. */
 export function paintGrooves(innerRadius: number, outerRadius: number, pitch: number): Shape[] {
-  const radii = range(Math.floor((outerRadius - innerRadius) / pitch) + 1).map((index) => innerRadius + index * pitch);
-  return engrave(
+  const radii = listIndexes(Math.floor((outerRadius - innerRadius) / pitch) + 1).map(
+    (index) => innerRadius + index * pitch,
+  );
+  return engravePaths(
     radii.map((radius) => createCirclePath(radius)),
     pitch * 0.22,
   );
@@ -72,35 +74,38 @@ export function paintGrooves(innerRadius: number, outerRadius: number, pitch: nu
 /** Guilloché: nested rosettes, each turned by `twist` degrees of its wave against the previous one. */
 export function paintRosettes(outerRadius: number, lobeCount: number, twist: number): Shape[] {
   const pitch = 7;
-  const paths = range(Math.floor(outerRadius / pitch)).map((index) => {
+  const paths = listIndexes(Math.floor(outerRadius / pitch)).map((index) => {
     const radius = (index + 1) * pitch;
     const amplitude = Math.min(3.6, radius / 24);
     const getPoint = (angle: number) =>
       getPolarPoint(radius - 3 + amplitude * cosDegrees(angle * lobeCount + index * twist), angle);
     return `${createLinePath(divideCircle(lobeCount * 10).map(getPoint))}Z`;
   });
-  return engrave(paths, 1.5);
+  return engravePaths(paths, 1.5);
 }
 
 export function paintWaves(pitch: number): Shape[] {
-  const paths = range(Math.ceil(540 / pitch)).map((row) =>
+  const paths = listIndexes(Math.ceil(540 / pitch)).map((row) =>
     createLinePath(
-      range(65).map((step) => ({ x: step * 8 - 256, y: row * pitch - 270 + 6 * cosDegrees(step * 30 + row * 36) })),
+      listIndexes(65).map((step) => ({
+        x: step * 8 - 256,
+        y: row * pitch - 270 + 6 * cosDegrees(step * 30 + row * 36),
+      })),
     ),
   );
-  return engrave(paths, 2.2);
+  return engravePaths(paths, 2.2);
 }
 
 /** A grid of raised squares. */
 export function paintHobnail(pitch: number, rotation = 0): Shape[] {
-  const offsets = range(Math.ceil(520 / pitch)).map((index) => (index - Math.ceil(260 / pitch) + 0.5) * pitch);
+  const offsets = listIndexes(Math.ceil(520 / pitch)).map((index) => (index - Math.ceil(260 / pitch) + 0.5) * pitch);
   const paths = offsets.flatMap((offset) => [`M${offset} -260v520`, `M-260 ${offset}h520`]);
-  return engrave(paths, pitch * 0.14).map((shape) => ({ ...shape, rotation }));
+  return engravePaths(paths, pitch * 0.14).map((shape) => ({ ...shape, rotation }));
 }
 
 /** A range of hills that fills the face below `baseline`. */
 export function paintRidge(baseline: number, phase: number, color: string): Shape {
-  const points = range(65).map((step) => ({
+  const points = listIndexes(65).map((step) => ({
     x: step * 8 - 256,
     y: baseline + 17 * cosDegrees(step * 9 + phase) + 7 * cosDegrees(step * 23 + phase * 3),
   }));
@@ -108,7 +113,7 @@ export function paintRidge(baseline: number, phase: number, color: string): Shap
 }
 
 export function paintStars(count: number, height = 512): Shape[] {
-  return range(count).map((index) => ({
+  return listIndexes(count).map((index) => ({
     path: createCirclePath(0.4 + getNoise(index + 0.1) ** 8 * 1.5),
     paint: `rgba(${index % 4 ? "210,225,255" : "255,220,160"},${(0.25 + getNoise(index + 0.2) * 0.75).toFixed(2)})`,
     x: getNoise(index + 0.3) * 512 - 256,
@@ -118,7 +123,7 @@ export function paintStars(count: number, height = 512): Shape[] {
 
 /** The shadow that a raised ring of `radius` casts on the dial inside it. */
 function paintInnerShadow(radius: number): Shape[] {
-  const colors = range(40).map((index) => `rgba(0,0,0,${(Math.max(0, (index - 35) / 4) ** 2 * 0.4).toFixed(3)})`);
+  const colors = listIndexes(40).map((index) => `rgba(0,0,0,${(Math.max(0, (index - 35) / 4) ** 2 * 0.4).toFixed(3)})`);
   return paintDisc({ type: "radial", colors, radius }, radius);
 }
 
@@ -173,7 +178,7 @@ export function paintSubdial(x: number, y: number, radius: number, tones: Tones,
 export function paintWindow(x: number, y: number, width: number, metal: Tones, discColor: string): Shape[] {
   const path = createRectanglePath(width, 36, 3);
   const disc = createVerticalGradient(
-    [mixColors(discColor, "#000000", 0.3), ...range(4).map(() => discColor)],
+    [mixColors(discColor, "#000000", 0.3), ...listIndexes(4).map(() => discColor)],
     -18,
     18,
   );

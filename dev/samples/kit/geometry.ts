@@ -1,12 +1,12 @@
 import type { Point, Shape } from "../../../src/Model/PhotoWatch/artwork";
 
-export function range(count: number): number[] {
+export function listIndexes(count: number): number[] {
   return Array.from({ length: count }, (_, index) => index);
 }
 
 /** `count` evenly spaced angles, starting at 12 o'clock. */
 export function divideCircle(count: number): number[] {
-  return range(count).map((index) => (index * 360) / count);
+  return listIndexes(count).map((index) => (index * 360) / count);
 }
 
 export function cosDegrees(angle: number): number {

@@ -1,9 +1,9 @@
 /** Printed scales and applied hour markers. `radius` is where the outer end of a mark lies. */
 import { createCirclePath, createRectanglePath, type Shape } from "../../../src/Model/PhotoWatch/artwork";
-import { createLinePath, divideCircle, getPolarPoint, getSquareRadius, range } from "./geometry";
+import { createLinePath, divideCircle, getPolarPoint, getSquareRadius, listIndexes } from "./geometry";
 import { createPolish, shadeFacet, type Tones } from "./materials";
 
-export const ALL_HOURS = range(12).map((index) => index + 1);
+export const ALL_HOURS = listIndexes(12).map((index) => index + 1);
 
 export function getHoursExcept(...omittedHours: number[]): number[] {
   return ALL_HOURS.filter((hour) => !omittedHours.includes(hour));

@@ -2,13 +2,13 @@ import { createCirclePath, type Shape } from "../../../src/Model/PhotoWatch/artw
 import { encodeArtwork } from "../../../src/Rendering/encodeArtwork";
 import { loadSkia } from "../../node/loadSkia";
 import { createVerticalGradient, paintDisc, paintRidge } from "../../samples/kit/dials";
-import { getNoise, range } from "../../samples/kit/geometry";
+import { getNoise, listIndexes } from "../../samples/kit/geometry";
 import type { AppPage } from "../AppPage";
 import type { Scene } from "../Scene";
 
 function paintPine(index: number): Shape {
   const height = 40 + getNoise(index) * 50;
-  const tiers = range(6).map(
+  const tiers = listIndexes(6).map(
     (tier) => `M0 ${height * (tier / 7 - 1)}l${4 + tier * 2.2} ${height / 3.5}h${-8 - tier * 4.4}Z`,
   );
   return { path: tiers.join(""), paint: "#0c2a2e", x: index * 13 - 256, y: 176 + getNoise(index + 0.5) * 20 };
@@ -21,7 +21,7 @@ async function drawPhoto(): Promise<Buffer> {
     { path: createCirclePath(70, 70, -30), paint: "#fff3cf", blur: 26 },
     { path: createCirclePath(24, 70, -30), paint: "#fffdf2", blur: 2 },
     ...["#b9a5b5", "#7f8fad", "#4d7192", "#27506a"].map((color, index) => paintRidge(index * 38, index * 115, color)),
-    ...range(40).map(paintPine),
+    ...listIndexes(40).map(paintPine),
     paintRidge(186, 0, "#0c2a2e"),
   ];
   const artwork = { shapes, width: 512, height: 384, pixelsPerUnit: 2, extension: ".jpg" } as const;

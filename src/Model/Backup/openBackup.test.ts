@@ -66,8 +66,11 @@ describe("a valid backup", () => {
   });
 
   test("stops inflating an entry at its declared size", async () => {
-    const bomb = await createZip({ ...(await createBackupEntries(FACES)), "1.watch": new Uint8Array(5_000_000) });
-    const { files } = await openContent(declareFirstSize(bomb, 100));
+    const oversizedZip = await createZip({
+      ...(await createBackupEntries(FACES)),
+      "1.watch": new Uint8Array(5_000_000),
+    });
+    const { files } = await openContent(declareFirstSize(oversizedZip, 100));
     await expect(files[0]?.readContent()).rejects.toThrow("damaged in the backup");
   });
 });

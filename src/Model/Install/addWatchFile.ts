@@ -8,23 +8,23 @@ import { abortWrite, writeVerified } from "../Operations/fileTransaction";
 import type { SkippedItem } from "../Operations/OperationPlan";
 import { createSkippedItem } from "../Operations/planOperation";
 import type { Workspace } from "../Workspace";
-import { FOLDER_DIRECTORIES, type FolderSource } from "./watchFolders";
+import { SOURCE_DIRECTORIES, type DirectorySource } from "./watchDirectories";
 
-type FolderServices = Pick<Workspace, "documents" | "cache" | "computeSha1">;
+type DirectoryServices = Pick<Workspace, "documents" | "cache" | "computeSha1">;
 
 /**
  * Validates an archive and saves it under a free name, unless the directory has the same bytes already. Resolves to
  * its path in `documents`; rejects with a UserError that names the cause.
  */
 export async function addWatchFile(
-  services: FolderServices,
-  source: FolderSource,
+  services: DirectoryServices,
+  source: DirectorySource,
   stem: string,
   content: Uint8Array,
 ): Promise<string> {
   const { documents, computeSha1 } = services;
   await readArchiveSummary(content);
-  const directory = FOLDER_DIRECTORIES[source];
+  const directory = SOURCE_DIRECTORIES[source];
   const hash = await computeSha1(content);
   const entries = await listFiles(documents, directory);
   for (const entry of entries.filter(({ sizeBytes }) => sizeBytes === content.length)) {
@@ -45,8 +45,8 @@ export async function addWatchFile(
 
 /** Moves files from the picker or from "Open with" into a directory. Resolves to those that were refused. */
 export async function addReceivedFiles(
-  services: FolderServices,
-  source: FolderSource,
+  services: DirectoryServices,
+  source: DirectorySource,
   files: ReceivedFile[],
 ): Promise<SkippedItem[]> {
   const { cache } = services;

@@ -7,7 +7,7 @@ import { planItems } from "../Operations/planOperation";
 import type { Workspace } from "../Workspace";
 import { getFallbackTitle, type ExternalWatchDetails, type ExternalWatchFile } from "./ExternalWatchFile";
 import { planInstall, type InstallSource } from "./planInstall";
-import type { FolderFile } from "./watchFolders";
+import type { DirectoryFile } from "./watchDirectories";
 
 /** A file with its details, if the grid has read them. */
 export type DescribedFile<File extends ExternalWatchFile = ExternalWatchFile> = File & {
@@ -53,7 +53,7 @@ export function createFileInstallPlanner(files: DescribedFile[]): Planner {
   };
 }
 
-export function createFileDeletePlanner(files: DescribedFile<FolderFile>[]): Planner {
+export function createFileDeletePlanner(files: DescribedFile<DirectoryFile>[]): Planner {
   return async (workspace, ids, control) => ({
     action: "deleteFiles",
     label: "Delete .watch files",

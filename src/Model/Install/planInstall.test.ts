@@ -15,7 +15,7 @@ import { planOperation } from "../Operations/planOperation";
 import { addWatchFile } from "./addWatchFile";
 import { findInstalledFileIds } from "./ExternalWatchFile";
 import { createFileInstallPlanner } from "./planFileOperations";
-import { listFolderFiles } from "./watchFolders";
+import { listDirectoryFiles } from "./watchDirectories";
 
 function createImageFace(title, imageName, imageContent, overrides = {}) {
   return {
@@ -27,7 +27,7 @@ function createImageFace(title, imageName, imageContent, overrides = {}) {
 }
 
 /** Installs `specs` beside `installedFaces`. */
-async function install(specs, installedFaces = []) {
+async function installFaces(specs, installedFaces = []) {
   const { workspace, host } = await createWorkspace(installedFaces);
   const result = await installArchives(workspace, ...(await Promise.all(specs.map(createArchive))));
   const getFace = (title) => workspace.index.getFaces().find((face) => face.title === title);
@@ -37,7 +37,7 @@ async function install(specs, installedFaces = []) {
 }
 
 test("writes the definition, script and preview under one id that the host cannot reach", async () => {
-  const { host, getFace } = await install([{ title: "A", script: "var_a = 1" }]);
+  const { host, getFace } = await installFaces([{ title: "A", script: "var_a = 1" }]);
   const { id } = getFace("A");
   expect(id).toMatch(/^u\d{10}\.xml$/);
   expect(Object.keys(await readTree(host)).sort()).toEqual(
@@ -46,13 +46,13 @@ test("writes the definition, script and preview under one id that the host canno
 });
 
 test("puts the installed faces on top, in selection order", async () => {
-  const { workspace } = await install([{ title: "B" }, { title: "A" }, { title: "C" }], [{ title: "Old" }]);
+  const { workspace } = await installFaces([{ title: "B" }, { title: "A" }, { title: "C" }], [{ title: "Old" }]);
   expect(workspace.index.getFaces().map((face) => face.title)).toEqual(["B", "A", "C", "Old"]);
 });
 
 test("copies a definition without counter names byte for byte", async () => {
   const definition = `\uFEFF<?xml version="1.0"?>\r\n${createDefinitionSource({ title: "Été" })}`;
-  const { host, getFace } = await install([{ definition, preview: null }]);
+  const { host, getFace } = await installFaces([{ definition, preview: null }]);
   expect(await readText(host, getFace("Été").path)).toBe(definition);
 });
 
@@ -65,20 +65,20 @@ test("writes every resource before the definition", async () => {
 
 describe("resource names", () => {
   test("a counter name is replaced by a content name", async () => {
-    const { getFace } = await install([createImageFace("A", ".img1.png", "a")]);
+    const { getFace } = await installFaces([createImageFace("A", ".img1.png", "a")]);
     expect(getFace("A").imageRefs).toEqual([".wr-86f7e437faa5.png"]);
   });
 
   test("every frame of an animation is rewritten", async () => {
     const resources = { "images/.img1.jpg": "one", "images/.img2.jpg": "two" };
-    const { readImages } = await install([
+    const { readImages } = await installFaces([
       { title: "A", layers: [createImageLayer(".img1.jpg`.img2.jpg")], resources },
     ]);
     expect(await readImages("A")).toEqual(["one", "two"]);
   });
 
   test("a free stock name is kept", async () => {
-    const { getFace } = await install([createImageFace("A", "hand_hour_22.png", "a")]);
+    const { getFace } = await installFaces([createImageFace("A", "hand_hour_22.png", "a")]);
     expect(getFace("A").imageRefs).toEqual(["hand_hour_22.png"]);
   });
 
@@ -86,7 +86,7 @@ describe("resource names", () => {
     ["the same name", "dial.png"],
     ["a name that differs in case", "Dial.PNG"],
   ])("an installed image with %s and other bytes is not overwritten", async (_, name) => {
-    const { readImages, getFace } = await install(
+    const { readImages, getFace } = await installFaces(
       [createImageFace("New", name, "new")],
       [createImageFace("Old", "dial.png", "old")],
     );
@@ -95,7 +95,7 @@ describe("resource names", () => {
   });
 
   test("two faces of one install keep their own bytes under one name", async () => {
-    const { readImages } = await install([
+    const { readImages } = await installFaces([
       createImageFace("A", "dial.png", "a"),
       createImageFace("B", "dial.png", "b"),
     ]);
@@ -103,7 +103,7 @@ describe("resource names", () => {
   });
 
   test("installed content is reused under its own name", async () => {
-    const { listNames } = await install(
+    const { listNames } = await installFaces(
       [createImageFace("New", ".img7.png", "same")],
       [createImageFace("Old", ".img2.png", "same")],
     );
@@ -116,18 +116,18 @@ describe("resource names", () => {
       layers: [createTextLayer("x", { font: "LCD" })],
       resources: { "fonts/LCD.ttf": title },
     });
-    const { host, getFace } = await install([createFontFace("New")], [createFontFace("Old")]);
+    const { host, getFace } = await installFaces([createFontFace("New")], [createFontFace("Old")]);
     const readFont = (title) => readText(host, `fonts/${getFace(title).fontRefs[0]}.ttf`);
     expect([await readFont("Old"), await readFont("New")]).toEqual(["Old", "New"]);
   });
 
   test("a name that storage cannot hold is replaced", async () => {
-    const { getFace } = await install([createImageFace("A", 'a "b"\r\nDELE c.png', "a")]);
+    const { getFace } = await installFaces([createImageFace("A", 'a "b"\r\nDELE c.png', "a")]);
     expect(getFace("A").imageRefs).toEqual([".wr-86f7e437faa5.png"]);
   });
 
   test("a decomposed name from macOS matches its reference", async () => {
-    const { readImages } = await install([
+    const { readImages } = await installFaces([
       { title: "A", layers: [createImageLayer("\u00e9.png")], resources: { "images/e\u0301.png": "a" } },
     ]);
     expect(await readImages("A")).toEqual(["a"]);
@@ -137,19 +137,19 @@ describe("resource names", () => {
     ["names it", "var_image = '.img1.png'"],
     ["builds its name", "var_image = '.img' .. index .. '.png'"],
   ])("an image keeps its name when the script %s", async (_, script) => {
-    const { listNames } = await install([createImageFace("A", ".img1.png", "a", { script })]);
+    const { listNames } = await installFaces([createImageFace("A", ".img1.png", "a", { script })]);
     expect(await listNames("images")).toEqual([".img1.png"]);
   });
 
   test("a face fails, with nothing written, when its script needs a taken sound name", async () => {
     const createSoundFace = (title) => ({ title, script: "wm_sfx('tick')", resources: { "sfx/tick.mp3": title } });
-    const { result, listNames } = await install([createSoundFace("New")], [createSoundFace("Old")]);
+    const { result, listNames } = await installFaces([createSoundFace("New")], [createSoundFace("Old")]);
     expect(result.skipped).toMatchObject([{ reason: "failed", cause: expect.stringContaining("tick.mp3") }]);
     expect(await listNames("watches")).toEqual(["u1.xml"]);
   });
 
   test("a missing image never resolves to another face's image", async () => {
-    const { getFace, result } = await install(
+    const { getFace, result } = await installFaces(
       [{ title: "New", layers: [createImageLayer(".img1.png")] }],
       [createImageFace("Old", ".img1.png", "old")],
     );
@@ -162,7 +162,7 @@ describe("a face that is installed already", () => {
   const installedFace = createImageFace("A", ".img1.png", "a");
 
   test("is skipped, whatever its images are called", async () => {
-    const { result } = await install([createImageFace("A", ".img9.png", "a")], [installedFace]);
+    const { result } = await installFaces([createImageFace("A", ".img9.png", "a")], [installedFace]);
     expect(result.skipped).toMatchObject([{ reason: "notApplicable", cause: "Already installed" }]);
   });
 
@@ -171,7 +171,7 @@ describe("a face that is installed already", () => {
     ["image", { resources: { "images/.img1.png": "b" } }],
     ["script", { script: "var_a = 1" }],
   ])("does not stop one with another %s", async (_, difference) => {
-    const { result } = await install([{ ...installedFace, ...difference }], [installedFace]);
+    const { result } = await installFaces([{ ...installedFace, ...difference }], [installedFace]);
     expect(result.updated).toBe(1);
   });
 
@@ -179,18 +179,18 @@ describe("a face that is installed already", () => {
     const { workspace } = await createWorkspace([installedFace]);
     await addWatchFile(workspace, "sd", "same", await createArchive(installedFace));
     await addWatchFile(workspace, "sd", "other", await createArchive({ ...installedFace, script: "var_a = 1" }));
-    const files = (await listFolderFiles(workspace, "sd", true)).map((file) => ({ ...file, title: "A" }));
+    const files = (await listDirectoryFiles(workspace, "sd", true)).map((file) => ({ ...file, title: "A" }));
     expect([...(await findInstalledFileIds(workspace, files))]).toEqual(["documents:SD watches/same.watch"]);
   });
 });
 
 test("installs one of two identical files", async () => {
-  const { result } = await install([{}, {}]);
+  const { result } = await installFaces([{}, {}]);
   expect(result).toMatchObject({ updated: 1, skipped: [{ reason: "notApplicable" }] });
 });
 
 test("skips a protected archive", async () => {
-  const { result } = await install([{ root: PROTECTED_ROOT }]);
+  const { result } = await installFaces([{ root: PROTECTED_ROOT }]);
   expect(result.skipped).toMatchObject([{ reason: "protected" }]);
 });
 
@@ -206,7 +206,7 @@ test("installs the good files and names the cause for a bad one", async () => {
 test("writes a reused image again if it was deleted after planning", async () => {
   const { workspace, host } = await createWorkspace([createImageFace("Old", "dial.png", "same")]);
   await addWatchFile(workspace, "sd", "new", await createArchive(createImageFace("New", "dial.png", "same")));
-  const files = await listFolderFiles(workspace, "sd", true);
+  const files = await listDirectoryFiles(workspace, "sd", true);
   const plan = await planOperation(workspace, createFileInstallPlanner(files), [files[0].id]);
   await host.delete("images/dial.png");
   await executePlan(workspace, plan);
@@ -218,7 +218,7 @@ test("skips a large file that was replaced after planning", async () => {
   const createLargeArchive = (title) =>
     createZip(createArchiveEntries(createImageFace(title, "a.png", new Uint8Array(33 * 2 ** 20))), "STORE");
   await workspace.documents.write("SD watches/a.watch", await createLargeArchive("A"));
-  const files = await listFolderFiles(workspace, "sd", true);
+  const files = await listDirectoryFiles(workspace, "sd", true);
   const plan = await planOperation(workspace, createFileInstallPlanner(files), [files[0].id]);
   await workspace.documents.write("SD watches/a.watch", await createArchive({ title: "B" }));
   expect((await executePlan(workspace, plan)).skipped).toMatchObject([
@@ -231,7 +231,7 @@ describe("SD Watches", () => {
     const { workspace } = await createWorkspace();
     for (const name of ["a.WATCH", "._a.watch", "b.zip"])
       await workspace.documents.write(`SD watches/${name}`, new Uint8Array());
-    expect((await listFolderFiles(workspace, "sd", true)).map((file) => file.path)).toEqual(["SD watches/a.WATCH"]);
+    expect((await listDirectoryFiles(workspace, "sd", true)).map((file) => file.path)).toEqual(["SD watches/a.WATCH"]);
   });
 
   test("saves an added file beside another of the same name", async () => {

@@ -10,14 +10,14 @@ type PhotoSize = Pick<Photo, "width" | "height">;
 export const MAX_ZOOM = 5;
 export const FRAME_CENTER: Point = { x: 0.5, y: 0.5 };
 
-function clamp(value: number, minimum: number, maximum: number): number {
+function clampValue(value: number, minimum: number, maximum: number): number {
   "worklet";
   return Math.min(Math.max(value, minimum), maximum);
 }
 
 function confineRegion(photo: PhotoSize, { x, y, size }: CropRegion): CropRegion {
   "worklet";
-  return { x: clamp(x, 0, photo.width - size), y: clamp(y, 0, photo.height - size), size };
+  return { x: clampValue(x, 0, photo.width - size), y: clampValue(y, 0, photo.height - size), size };
 }
 
 /** The largest square, centred. */
@@ -41,7 +41,7 @@ export function panRegion(photo: PhotoSize, { x, y, size }: CropRegion, distance
 /** Magnifies by `factor`. The pixel under `focus`, in frame widths from the frame's top left, stays in place. */
 export function zoomRegion(photo: PhotoSize, region: CropRegion, factor: number, focus: Point): CropRegion {
   "worklet";
-  const size = Math.min(photo.width, photo.height) / clamp(getZoom(photo, region) * factor, 1, MAX_ZOOM);
+  const size = Math.min(photo.width, photo.height) / clampValue(getZoom(photo, region) * factor, 1, MAX_ZOOM);
   const reduction = region.size - size;
   return confineRegion(photo, { x: region.x + focus.x * reduction, y: region.y + focus.y * reduction, size });
 }

@@ -3,14 +3,14 @@ import { listFiles } from "../../Services/storageQueries";
 import { FileNameAllocator, toSafeStem } from "../fileNames";
 import { ARCHIVE_EXTENSION, writeArchive, type WatchFiles } from "../Format/archive";
 import { planInstall } from "../Install/planInstall";
-import { FOLDER_DIRECTORIES } from "../Install/watchFolders";
+import { SOURCE_DIRECTORIES } from "../Install/watchDirectories";
 import type { FileChange, PlannedItem, Planner } from "../Operations/OperationPlan";
 import type { Workspace } from "../Workspace";
 
 async function prepareArchiveChange({ documents }: Workspace, title: string, files: WatchFiles): Promise<FileChange> {
-  const existingNames = (await listFiles(documents, FOLDER_DIRECTORIES.sd)).map((entry) => entry.name);
+  const existingNames = (await listFiles(documents, SOURCE_DIRECTORIES.sd)).map((entry) => entry.name);
   const fileName = new FileNameAllocator(existingNames).allocate(toSafeStem(title, "Photo watch"), ARCHIVE_EXTENSION);
-  const path = joinPath(FOLDER_DIRECTORIES.sd, fileName);
+  const path = joinPath(SOURCE_DIRECTORIES.sd, fileName);
   return { area: "documents", path, expectedHash: null, content: await writeArchive(files) };
 }
 

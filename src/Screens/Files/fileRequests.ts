@@ -4,7 +4,7 @@ import {
   createFileInstallPlanner,
   type DescribedFile,
 } from "../../Model/Install/planFileOperations";
-import type { FolderFile } from "../../Model/Install/watchFolders";
+import type { DirectoryFile } from "../../Model/Install/watchDirectories";
 import { UNDO_RETENTION_DAYS } from "../../Model/Operations/history";
 import type { OperationRequest } from "../../State/OperationRequest";
 
@@ -24,7 +24,7 @@ export function createInstallRequest(files: DescribedFile[], ids: string[]): Ope
   };
 }
 
-export function createFileDeleteRequest(files: DescribedFile<FolderFile>[], ids: string[]): OperationRequest {
+export function createFileDeleteRequest(files: DescribedFile<DirectoryFile>[], ids: string[]): OperationRequest {
   return {
     planner: createFileDeletePlanner(files),
     ids,

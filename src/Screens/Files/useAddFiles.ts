@@ -3,14 +3,18 @@ import type { ButtonAction } from "../../Components/AppButton";
 import { describeError } from "../../Model/errors";
 import { formatCount } from "../../Model/formatText";
 import { addReceivedFiles } from "../../Model/Install/addWatchFile";
-import type { FolderSource } from "../../Model/Install/watchFolders";
+import type { DirectorySource } from "../../Model/Install/watchDirectories";
 import type { ReceivedFile } from "../../Services/FileExchange";
 import type { AppStores } from "../../State/createAppStores";
 import { STORED_DATA_KEY } from "../../State/queryClient";
 import { useAppStores } from "../../State/storeHooks";
 
 /** Saves `files` into SD Watches or Downloaded, and reports each refused one with its cause. */
-export async function receiveWatchFiles(stores: AppStores, source: FolderSource, files: ReceivedFile[]): Promise<void> {
+export async function receiveWatchFiles(
+  stores: AppStores,
+  source: DirectorySource,
+  files: ReceivedFile[],
+): Promise<void> {
   const skipped = await addReceivedFiles(stores.services, source, files);
   await stores.queryClient.invalidateQueries({ queryKey: [STORED_DATA_KEY] });
   const updated = files.length - skipped.length;
@@ -19,7 +23,7 @@ export async function receiveWatchFiles(stores: AppStores, source: FolderSource,
   stores.operation.getState().showDetails(result, []);
 }
 
-export function useAddFiles(source: FolderSource): ButtonAction & { icon: "plus" } {
+export function useAddFiles(source: DirectorySource): ButtonAction & { icon: "plus" } {
   const stores = useAppStores();
   const { mutate, isPending } = useMutation({
     async mutationFn() {

@@ -10,7 +10,7 @@ import { useBackButton } from "../../Components/useBackButton";
 import { describeError } from "../../Model/errors";
 import { useAppStores, useHasHostAccess, useSettings } from "../../State/storeHooks";
 import { BackupsTab } from "../Backups/BackupsTab";
-import { FolderTab } from "../Files/FolderTab";
+import { DirectoryTab } from "../Files/DirectoryTab";
 import { useOpenedFiles } from "../Files/useOpenedFiles";
 import { MyWatchesTab } from "../MyWatches/MyWatchesTab";
 import { PopularTab } from "../Popular/PopularTab";
@@ -18,12 +18,12 @@ import type { HomeTab, ScreenProps } from "../routes";
 
 const TABS: { key: HomeTab; label: string; title: string; content: ReactElement }[] = [
   { key: "installed", label: "Installed", title: "My Watches", content: <MyWatchesTab /> },
-  { key: "sd", label: "SD Watches", title: "SD Watches", content: <FolderTab key="sd" source="sd" /> },
+  { key: "sd", label: "SD Watches", title: "SD Watches", content: <DirectoryTab key="sd" source="sd" /> },
   {
     key: "downloaded",
     label: "Downloaded",
     title: "Downloaded",
-    content: <FolderTab key="downloaded" source="downloaded" />,
+    content: <DirectoryTab key="downloaded" source="downloaded" />,
   },
   { key: "backups", label: "Backups", title: "Backups", content: <BackupsTab /> },
   { key: "popular", label: "Popular", title: "Popular posts", content: <PopularTab /> },

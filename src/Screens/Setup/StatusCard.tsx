@@ -9,13 +9,17 @@ import { HOST_APP_NAME } from "../../Model/Format/hostLayout";
 import { formatDayAndTime } from "../../Model/formatText";
 import { useConnection, useServices } from "../../State/storeHooks";
 
-const FOLDER_NAME = `${HOST_APP_NAME} folder`;
-const NOT_CONNECTED = { icon: "folder-search-outline", tone: "notice", title: `${FOLDER_NAME} not connected` } as const;
+const DIRECTORY_LABEL = `${HOST_APP_NAME} folder`;
+const NOT_CONNECTED = {
+  icon: "folder-search-outline",
+  tone: "notice",
+  title: `${DIRECTORY_LABEL} not connected`,
+} as const;
 
 const APPEARANCES = {
-  connected: { icon: "check", tone: "primary", title: `${FOLDER_NAME} is reachable` },
-  connecting: { icon: "sync", tone: "primary", title: `Checking the ${FOLDER_NAME}…` },
-  lost: { icon: "lan-disconnect", tone: "notice", title: `${FOLDER_NAME} not reachable` },
+  connected: { icon: "check", tone: "primary", title: `${DIRECTORY_LABEL} is reachable` },
+  connecting: { icon: "sync", tone: "primary", title: `Checking the ${DIRECTORY_LABEL}…` },
+  lost: { icon: "lan-disconnect", tone: "notice", title: `${DIRECTORY_LABEL} not reachable` },
   needsSetup: NOT_CONNECTED,
   hostMissing: NOT_CONNECTED,
 } as const;

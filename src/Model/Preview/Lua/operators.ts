@@ -16,7 +16,7 @@ export function isLess(left: LuaValue, right: LuaValue): boolean {
   throw new LuaError(`attempt to compare ${getTypeName(left)} with ${getTypeName(right)}`);
 }
 
-function concatenate(left: string, right: string, budget: StepBudget): string {
+function concatenateStrings(left: string, right: string, budget: StepBudget): string {
   budget.spendOnString(left.length + right.length);
   return left + right;
 }
@@ -60,7 +60,7 @@ export function applyBinaryOperator(
     case ">=":
       return isLess(right, left) || left === right;
     case "..":
-      return concatenate(requireString(left), requireString(right), budget);
+      return concatenateStrings(requireString(left), requireString(right), budget);
     default:
       return applyArithmetic(operator, requireNumber(left), requireNumber(right));
   }

@@ -7,22 +7,22 @@ import { assertArchiveSize } from "../Format/ZipReader";
 import { getStorage, type StorageArea, type Workspace } from "../Workspace";
 import type { ExternalWatchFile } from "./ExternalWatchFile";
 
-export type FolderSource = "sd" | "downloaded";
+export type DirectorySource = "sd" | "downloaded";
 
 /** Directories in `Workspace.documents`. */
-export const FOLDER_DIRECTORIES: Record<FolderSource, string> = { sd: "SD watches", downloaded: "Downloaded" };
+export const SOURCE_DIRECTORIES: Record<DirectorySource, string> = { sd: "SD watches", downloaded: "Downloaded" };
 
-export interface FolderFile extends ExternalWatchFile {
-  source: FolderSource;
+export interface DirectoryFile extends ExternalWatchFile {
+  source: DirectorySource;
   area: StorageArea;
   modifiedAt: number;
 }
 
-export function createFolderFile(
+export function createDirectoryFile(
   storage: FileStorage,
-  location: Pick<FolderFile, "source" | "area" | "path">,
+  location: Pick<DirectoryFile, "source" | "area" | "path">,
   entry: FileEntry,
-): FolderFile {
+): DirectoryFile {
   return {
     ...location,
     id: `${location.area}:${location.path}`,
@@ -36,20 +36,20 @@ export function createFolderFile(
   };
 }
 
-async function listArea(workspace: Workspace, source: FolderSource, area: StorageArea): Promise<FolderFile[]> {
+async function listArea(workspace: Workspace, source: DirectorySource, area: StorageArea): Promise<DirectoryFile[]> {
   const storage = getStorage(workspace, area);
-  const directory = area === "documents" ? FOLDER_DIRECTORIES[source] : "";
+  const directory = area === "documents" ? SOURCE_DIRECTORIES[source] : "";
   return (await listFiles(storage, directory))
     .filter((entry) => isArchiveName(entry.name))
-    .map((entry) => createFolderFile(storage, { source, area, path: joinPath(directory, entry.name) }, entry));
+    .map((entry) => createDirectoryFile(storage, { source, area, path: joinPath(directory, entry.name) }, entry));
 }
 
 /** The source's .watch files, newest first. Downloaded includes the system's downloads where they can be reached. */
-export async function listFolderFiles(
+export async function listDirectoryFiles(
   workspace: Workspace,
-  source: FolderSource,
+  source: DirectorySource,
   hasHostAccess: boolean,
-): Promise<FolderFile[]> {
+): Promise<DirectoryFile[]> {
   const includesDownloads = source === "downloaded" && hasHostAccess && workspace.downloads !== null;
   const files = await listArea(workspace, source, "documents");
   if (includesDownloads) files.push(...(await listArea(workspace, source, "downloads")));

@@ -8,7 +8,7 @@ import { LoadingMessage, StateMessage } from "../../Components/StateMessage";
 import { useRefreshControl } from "../../Components/useRefreshControl";
 import { WatchFileGrid } from "../../Components/WatchFileGrid";
 import { describeError } from "../../Model/errors";
-import { listFolderFiles, type FolderFile, type FolderSource } from "../../Model/Install/watchFolders";
+import { listDirectoryFiles, type DirectoryFile, type DirectorySource } from "../../Model/Install/watchDirectories";
 import { useStoredData } from "../../State/collectionHooks";
 import { getSelectedIds } from "../../State/selectionStore";
 import { useAppStores, useHasHostAccess } from "../../State/storeHooks";
@@ -17,12 +17,12 @@ import { createFileDeleteRequest, createInstallRequest } from "./fileRequests";
 import { OpenInHostDialog } from "./OpenInHostDialog";
 import { useAddFiles } from "./useAddFiles";
 
-const EMPTY_DESCRIPTIONS: Record<FolderSource, string> = {
+const EMPTY_DESCRIPTIONS: Record<DirectorySource, string> = {
   sd: "Add the watch files you have collected, then install many at once. Exported watches land here too.",
   downloaded: "Faces you download from Popular land here. You can also add files from your phone.",
 };
 
-function FolderActions({ files }: { files: GridFile<FolderFile>[] }): ReactElement {
+function DirectoryActions({ files }: { files: GridFile<DirectoryFile>[] }): ReactElement {
   const { selection, operation, overlay } = useAppStores();
   const ids = getSelectedIds({ orderById: useStore(selection, (state) => state.orderById) });
   const isDisabled = !useHasHostAccess() || ids.length === 0;
@@ -49,29 +49,35 @@ function FolderActions({ files }: { files: GridFile<FolderFile>[] }): ReactEleme
   );
 }
 
-function FolderGrid({ source, folderFiles }: { source: FolderSource; folderFiles: FolderFile[] }): ReactElement {
+function DirectoryGrid({
+  source,
+  directoryFiles,
+}: {
+  source: DirectorySource;
+  directoryFiles: DirectoryFile[];
+}): ReactElement {
   const { selection } = useAppStores();
   const isSelecting = useStore(selection, (state) => state.isActive);
-  const files = useDescribedFiles(folderFiles);
+  const files = useDescribedFiles(directoryFiles);
   const addFilesAction = useAddFiles(source);
   return (
     <View style={styles.fill}>
       <WatchFileGrid files={files} selection={selection} />
-      {isSelecting ? <FolderActions files={files} /> : <FloatingButton {...addFilesAction} />}
+      {isSelecting ? <DirectoryActions files={files} /> : <FloatingButton {...addFilesAction} />}
     </View>
   );
 }
 
 /** SD Watches or Downloaded. */
-export function FolderTab({ source }: { source: FolderSource }): ReactElement {
+export function DirectoryTab({ source }: { source: DirectorySource }): ReactElement {
   const hasHostAccess = useHasHostAccess();
-  const { data, error, refetch } = useStoredData(["folder", source, hasHostAccess], (workspace) =>
-    listFolderFiles(workspace, source, hasHostAccess),
+  const { data, error, refetch } = useStoredData(["directory", source, hasHostAccess], (workspace) =>
+    listDirectoryFiles(workspace, source, hasHostAccess),
   );
   const addFilesAction = useAddFiles(source);
   const refreshControl = useRefreshControl();
   if (!error && !data) return <LoadingMessage text="Looking for .watch files…" />;
-  if (!error && data.length > 0) return <FolderGrid source={source} folderFiles={data} />;
+  if (!error && data.length > 0) return <DirectoryGrid source={source} directoryFiles={data} />;
   return (
     <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.fillScroll}>
       {error ? (
