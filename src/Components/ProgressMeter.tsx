@@ -7,8 +7,13 @@ import { SecondaryText } from "./Typography";
 export function ProgressMeter({ fraction, caption }: { fraction: number | null; caption: string }): ReactElement {
   return (
     <>
-      <View style={styles.track}>
-        <ProgressBar indeterminate={fraction === null} progress={fraction ?? 0} style={styles.track} />
+      {/* Each change of Paper's `progress` restarts an animation, so frequent updates would stall the bar. */}
+      <View aria-hidden style={styles.track}>
+        {fraction === null ? (
+          <ProgressBar key="activity" indeterminate style={styles.track} />
+        ) : (
+          <ProgressBar key="fraction" animatedValue={fraction} style={styles.track} />
+        )}
       </View>
       <SecondaryText>{caption}</SecondaryText>
     </>
