@@ -9,6 +9,7 @@ import { encodeText } from "../Model/Format/text";
 import { readPreviewFiles } from "../Model/Preview/readPreviewFiles";
 import { SHOWCASE_STATE } from "../Model/Preview/WatchState";
 import type { Workspace } from "../Model/Workspace";
+import { Mutex } from "../Services/Mutex";
 import { listFiles } from "../Services/storageQueries";
 import { renderFaceStill, shrinkImage } from "./renderStills";
 import type { SkiaApi } from "./skiaApi";
@@ -36,7 +37,7 @@ export class ThumbnailCache {
   /** By face id. A thumbnail stays until its replacement is ready. */
   readonly store = createStore<Record<string, Thumbnail>>(() => ({}));
   private readonly directory: string;
-  private readonly updatesById = new Map<string, Promise<void>>();
+  private readonly mutexesById = new Map<string, Mutex>();
   private loading: Promise<void> | undefined;
 
   constructor(
@@ -64,10 +65,11 @@ export class ThumbnailCache {
 
   /** Brings the face's thumbnail up to date. Updates of one face run one after another. */
   update(face: WatchFace): Promise<void> {
-    const runUpdate = async () => ((await this.isCurrent(face)) ? undefined : this.replaceThumbnail(face));
-    const update = (this.updatesById.get(face.id) ?? Promise.resolve()).then(runUpdate, runUpdate);
-    this.updatesById.set(face.id, update);
-    return update;
+    const mutex = this.mutexesById.get(face.id) ?? new Mutex();
+    this.mutexesById.set(face.id, mutex);
+    return mutex.run(async () => {
+      if (!(await this.isCurrent(face))) await this.replaceThumbnail(face);
+    });
   }
 
   private async readDirectory(): Promise<void> {

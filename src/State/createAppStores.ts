@@ -5,7 +5,7 @@ import { loadConnectionStore, type ConnectionState } from "./connectionStore";
 import { loadEntitlementStore, type EntitlementState } from "./entitlementStore";
 import { createOperationStore, type OperationState } from "./operationStore";
 import { createOverlayStore, type OverlayState } from "./overlayStore";
-import { createQueryClient, STORED_DATA_KEY } from "./queryClient";
+import { createQueryClient, invalidateStoredData } from "./queryClient";
 import { createSelectionStore, type SelectionStore } from "./selectionStore";
 import { loadSettingsStore, type SettingsState } from "./settingsStore";
 
@@ -43,5 +43,5 @@ export async function createAppStores(services: AppServices): Promise<AppStores>
 /** Picks up what other apps have changed. */
 export async function refreshStoredData({ connection, queryClient }: AppStores): Promise<void> {
   await connection.getState().refresh();
-  await queryClient.invalidateQueries({ queryKey: [STORED_DATA_KEY] });
+  await invalidateStoredData(queryClient);
 }

@@ -11,7 +11,7 @@ import { isAccessLost } from "../Services/StorageError";
 import type { AppStores } from "./createAppStores";
 import type { OperationRequest } from "./OperationRequest";
 import type { ToastAction } from "./overlayStore";
-import { STORED_DATA_KEY } from "./queryClient";
+import { invalidateStoredData } from "./queryClient";
 
 export type OperationPhase =
   | { name: "idle" }
@@ -131,7 +131,7 @@ export function createOperationStore(stores: Omit<AppStores, "operation">): Stor
     } catch (error) {
       refuse(request, error);
     }
-    await queryClient.invalidateQueries({ queryKey: [STORED_DATA_KEY] });
+    await invalidateStoredData(queryClient);
   }
 
   function reportResult(request: OperationRequest, result: OperationResult): void {

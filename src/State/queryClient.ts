@@ -12,3 +12,8 @@ export function createQueryClient(): QueryClient {
     },
   });
 }
+
+/** Reads every file list and the journal again, after something has changed them. */
+export function invalidateStoredData(queryClient: QueryClient): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: [STORED_DATA_KEY] });
+}

@@ -5,7 +5,7 @@ import { isSystemFile } from "../Format/archive";
 import { computeCrc32 } from "../Format/computeCrc32";
 import { WATCH_PARTS } from "../Format/hostLayout";
 import { COMPRESSION_METHODS, type ZipEntry } from "../Format/zipDirectory";
-import { MAX_ARCHIVE_BYTES } from "../Format/ZipReader";
+import { MAX_ARCHIVE_BYTES, normalizeEntryName } from "../Format/ZipReader";
 import type { ExternalWatchFile } from "../Install/ExternalWatchFile";
 import { decodeManifest, MANIFEST_NAME, MAX_MANIFEST_BYTES, type ManifestWatch } from "./manifest";
 import { ZipFileReader } from "./ZipFileReader";
@@ -31,7 +31,7 @@ export interface OpenedBackup {
 
 /** Zip tools differ in their separator, and macOS decomposes accents. */
 function getEntryKey(name: string): string {
-  return getPathKey(name.replaceAll("\\", "/").replace(/^(\.\/)+/, ""));
+  return getPathKey(normalizeEntryName(name));
 }
 
 /** The entries with one of `fileNames`, in any directory: unpacking a backup and zipping it again adds a wrapper. */

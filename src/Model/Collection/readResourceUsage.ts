@@ -1,5 +1,5 @@
 import { getPathKey } from "../../Services/paths";
-import { isAccessLost } from "../../Services/StorageError";
+import { rethrowIfAccessLost } from "../../Services/StorageError";
 import { UserError } from "../errors";
 import { forEachConcurrently } from "../forEachConcurrently";
 import { hasProtectedExtension, WATCH_PARTS, WATCHES_DIRECTORY } from "../Format/hostLayout";
@@ -16,7 +16,7 @@ export interface ResourceUsage {
 
 export async function assertListingComplete({ host }: Workspace, directory: string): Promise<void> {
   await host.verifyListing(directory).catch((error: unknown) => {
-    if (isAccessLost(error)) throw error;
+    rethrowIfAccessLost(error);
     const name = directory || "host app";
     throw new UserError(`The ${name} folder can't be listed in full. The file manager may be hiding some files.`);
   });

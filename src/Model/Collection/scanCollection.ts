@@ -1,5 +1,5 @@
 import type { FileEntry } from "../../Services/FileStorage";
-import { isAccessLost } from "../../Services/StorageError";
+import { rethrowIfAccessLost } from "../../Services/StorageError";
 import { getFingerprint } from "../../Services/storageQueries";
 import { sumBy } from "../collections";
 import { describeError, UserError } from "../errors";
@@ -70,7 +70,7 @@ async function readEntry(workspace: Workspace, listedFace: ListedFace): Promise<
   const readAt = Date.now();
   let { fingerprint } = listedFace;
   const description = await readDescription(workspace, listedFace).catch((error: unknown) => {
-    if (isAccessLost(error)) throw error;
+    rethrowIfAccessLost(error);
     // The failure may be temporary, so the next scan reads the face again.
     fingerprint = "";
     const title = previous?.face?.title ?? stem;

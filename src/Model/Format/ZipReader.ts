@@ -20,7 +20,7 @@ export function assertArchiveSize(sizeBytes: number): void {
   if (sizeBytes > MAX_ARCHIVE_BYTES) throw new UserError("The file is larger than 100 MB");
 }
 
-function normalizeEntryName(name: string): string {
+export function normalizeEntryName(name: string): string {
   return name.replaceAll("\\", "/").replace(/^(\.\/)+/, "");
 }
 

@@ -1,5 +1,5 @@
 import { getFileName, getStem } from "../../Services/paths";
-import { isAccessLost } from "../../Services/StorageError";
+import { rethrowIfAccessLost } from "../../Services/StorageError";
 import { FileFactCache } from "../Collection/FileFactCache";
 import { ResourceCatalog } from "../Collection/ResourceCatalog";
 import { describeError, UserError } from "../errors";
@@ -76,7 +76,7 @@ export async function readExternalDetails(
       const isPreviewLost = details.thumbnailPath !== null && !(await workspace.cache.stat(details.thumbnailPath));
       onDetails(file, isPreviewLost ? await extractDetails(workspace, file) : details);
     } catch (error) {
-      if (isAccessLost(error)) throw error;
+      rethrowIfAccessLost(error);
       onDetails(file, describeInvalidFile(file, error));
     }
   });

@@ -12,12 +12,7 @@ import { parseTitle } from "../Format/title";
 import type { FileChange, ItemLabel, OperationControl, OperationPlan } from "../Operations/OperationPlan";
 import { planItems, type ItemPlan } from "../Operations/planOperation";
 import type { Workspace } from "../Workspace";
-import {
-  computeCandidateHash,
-  describeCandidate,
-  parseArchiveDefinition,
-  type InstallCandidate,
-} from "./InstallCandidate";
+import { computeCandidateHash, describeCandidate, parseArchiveDefinition } from "./InstallCandidate";
 import { InstalledMatcher } from "./InstalledMatcher";
 import { ResourceAllocator, type ResourceAllocation } from "./ResourceAllocator";
 
@@ -44,7 +39,7 @@ async function createIdAllocator(workspace: Workspace): Promise<() => string> {
 /** Everything that the plan decided for one face. */
 interface PlannedInstall {
   source: InstallSource;
-  candidate: InstallCandidate;
+  title: string;
   /** Null if the face is unpacked again when its turn comes. */
   retainedFiles: WatchFiles | null;
   allocation: ResourceAllocation;
@@ -78,7 +73,7 @@ async function prepareInstallChanges(install: PlannedInstall): Promise<FileChang
 function createItemPlan(install: PlannedInstall): ItemPlan {
   const [missingName] = install.allocation.missingImageNames;
   return {
-    title: parseTitle(install.candidate.title).name || install.source.title,
+    title: parseTitle(install.title).name || install.source.title,
     note: missingName && `The file lacks the image ${missingName}, so that layer stays empty`,
     prepareChanges: () => prepareInstallChanges(install),
   };
@@ -112,7 +107,7 @@ export async function planInstall(
     unpackedBytes += sumBy([...Object.values(files.parts), ...files.resources.values()], (content) => content.length);
     return createItemPlan({
       source,
-      candidate,
+      title: candidate.title,
       retainedFiles: unpackedBytes <= RETAINED_BYTES_LIMIT ? files : null,
       allocation,
       watchId: allocateId(),

@@ -1,4 +1,4 @@
-import { isAccessLost } from "../../Services/StorageError";
+import { isAccessLost, rethrowIfAccessLost } from "../../Services/StorageError";
 import { isUnused, readResourceUsage } from "../Collection/readResourceUsage";
 import { scanCollection } from "../Collection/scanCollection";
 import { describeError, UserError } from "../errors";
@@ -63,7 +63,7 @@ async function finishRun(workspace: Workspace, runner: StepRunner, items: Planne
     await recoverJournal(workspace);
     await deleteReleasedResources(workspace, runner, items).catch(async (error: unknown) => {
       note = `Images were kept. ${describeError(error)}`;
-      if (isAccessLost(error)) throw error;
+      rethrowIfAccessLost(error);
       await recoverJournal(workspace);
     });
     await scanCollection(workspace);

@@ -1,4 +1,4 @@
-import { isAccessLost, rethrowIfAccessLost } from "../../Services/StorageError";
+import { rethrowIfAccessLost } from "../../Services/StorageError";
 import { deletePartialBackup } from "../Backup/backupDirectory";
 import { scanCollection } from "../Collection/scanCollection";
 import { getDisplayName, type WatchFace } from "../Collection/WatchFace";
@@ -56,7 +56,7 @@ export async function planItems<Label extends ItemLabel>(
       const { id, title, thumbnailPath } = label;
       outcomes[index] = { id, title, thumbnailPath, ...(await planItem(label, index)) };
     } catch (error) {
-      if (isAccessLost(error)) throw error;
+      rethrowIfAccessLost(error);
       outcomes[index] = createSkippedItem(label, error);
     }
     control.onProgress?.(++completedCount, labels.length);

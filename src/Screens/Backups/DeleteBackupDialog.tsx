@@ -4,7 +4,7 @@ import { SecondaryText } from "../../Components/Typography";
 import { getBackupPath, type Backup } from "../../Model/Backup/backupDirectory";
 import { describeError } from "../../Model/errors";
 import { formatSize } from "../../Model/formatText";
-import { STORED_DATA_KEY } from "../../State/queryClient";
+import { invalidateStoredData } from "../../State/queryClient";
 import { useAppStores } from "../../State/storeHooks";
 
 /** A backup is too large to keep as undo data, so it is deleted outside the operation path. */
@@ -16,7 +16,7 @@ export function DeleteBackupDialog({ backup }: { backup: Backup }): ReactElement
     services.documents.delete(getBackupPath(backup.fileName)).then(
       () => {
         showToast("Backup deleted");
-        void queryClient.invalidateQueries({ queryKey: [STORED_DATA_KEY] });
+        void invalidateStoredData(queryClient);
       },
       (error: unknown) => showToast(describeError(error)),
     );

@@ -6,7 +6,7 @@ import { describeError } from "../../Model/errors";
 import { formatWatchCount } from "../../Model/formatText";
 import type { Workspace } from "../../Model/Workspace";
 import type { ReceivedFile } from "../../Services/FileExchange";
-import { STORED_DATA_KEY } from "../../State/queryClient";
+import { invalidateStoredData } from "../../State/queryClient";
 import { useAppStores, useWorkspace } from "../../State/storeHooks";
 import type { ToolContext } from "../Tools/Tool";
 import { ImportFailedDialog, ImportProgressDialog } from "./ImportDialogs";
@@ -40,7 +40,7 @@ export async function receiveBackup(
     else showDialog(<ImportFailedDialog fileName={file.name} error={error} />);
   }
   await stores.services.setKeepAwake(false);
-  await stores.queryClient.invalidateQueries({ queryKey: [STORED_DATA_KEY] });
+  await invalidateStoredData(stores.queryClient);
 }
 
 export function useImportAction(): ButtonAction {

@@ -6,7 +6,7 @@ import { addReceivedFiles } from "../../Model/Install/addWatchFile";
 import type { DirectorySource } from "../../Model/Install/watchDirectories";
 import type { ReceivedFile } from "../../Services/FileExchange";
 import type { AppStores } from "../../State/createAppStores";
-import { STORED_DATA_KEY } from "../../State/queryClient";
+import { invalidateStoredData } from "../../State/queryClient";
 import { useAppStores } from "../../State/storeHooks";
 
 /** Saves `files` into SD Watches or Downloaded, and reports each refused one with its cause. */
@@ -16,7 +16,7 @@ export async function receiveWatchFiles(
   files: ReceivedFile[],
 ): Promise<void> {
   const skipped = await addReceivedFiles(stores.services, source, files);
-  await stores.queryClient.invalidateQueries({ queryKey: [STORED_DATA_KEY] });
+  await invalidateStoredData(stores.queryClient);
   const updated = files.length - skipped.length;
   if (skipped.length === 0) return stores.overlay.getState().showToast(`${formatCount(updated, "file")} added`);
   const result = { action: "addFiles", updated, skipped, notes: [], remainingIds: [], operationId: null };

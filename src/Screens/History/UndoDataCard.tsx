@@ -11,7 +11,7 @@ import { SecondaryText } from "../../Components/Typography";
 import { describeError } from "../../Model/errors";
 import { formatSize } from "../../Model/formatText";
 import { clearUndoData, UNDO_RETENTION_DAYS } from "../../Model/Operations/history";
-import { STORED_DATA_KEY } from "../../State/queryClient";
+import { invalidateStoredData } from "../../State/queryClient";
 import { useAppStores, useWorkspace } from "../../State/storeHooks";
 
 export function UndoDataCard({ sizeBytes }: { sizeBytes: number }): ReactElement {
@@ -23,7 +23,7 @@ export function UndoDataCard({ sizeBytes }: { sizeBytes: number }): ReactElement
     mutationFn: () => clearUndoData(workspace),
     onMutate: hideDialog,
     onError: (error) => showToast(describeError(error)),
-    onSettled: () => queryClient.invalidateQueries({ queryKey: [STORED_DATA_KEY] }),
+    onSettled: () => invalidateStoredData(queryClient),
   });
   const clearDialog = (
     <AppDialog

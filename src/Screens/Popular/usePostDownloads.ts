@@ -3,7 +3,7 @@ import { useState } from "react";
 import { describeError } from "../../Model/errors";
 import { downloadPost } from "../../Model/Posts/downloadPost";
 import type { Post } from "../../Services/PostsApi";
-import { STORED_DATA_KEY } from "../../State/queryClient";
+import { invalidateStoredData } from "../../State/queryClient";
 import { useAppStores, useWorkspace } from "../../State/storeHooks";
 
 export type DownloadState = { name: "idle" | "saved" | "failed" } | { name: "downloading"; fraction: number };
@@ -30,7 +30,7 @@ export function usePostDownloads(): PostDownloads {
       () => {
         setState({ name: "saved" });
         showToast(`“${post.title}” is in Downloaded`, [{ label: "View", onPress: showDownloaded }]);
-        void queryClient.invalidateQueries({ queryKey: [STORED_DATA_KEY] });
+        void invalidateStoredData(queryClient);
       },
       (error: unknown) => {
         setState({ name: "failed" });
